@@ -1,0 +1,139 @@
+// Package roster interprets a table of students: it finds the header, gives each column a meaning,
+// parses the rows and plans what an import adds. It is pure: it reads no database and no clock.
+package roster
+
+import (
+	"regexp"
+	"slices"
+
+	"classtally/server/internal/importer/spreadsheet"
+)
+
+const sampleCount = 3
+
+// A cell that is a phone number or an amount, which no header is.
+var numericCellPattern = regexp.MustCompile(`^[-+(]?\p{Sc}?[0-9][0-9 .,()%-]*$`)
+
+// Column is one column of the table.
+type Column struct {
+	Header string
+	// Samples are the first values below the header.
+	Samples []string
+	Field   Field
+}
+
+// Layout says where the students are in a table.
+type Layout struct {
+	// HeaderRowNumber is 0 when the table has no header.
+	HeaderRowNumber int
+	Columns         []Column
+}
+
+// LayoutChoice overrides the guessed layout. Its zero value overrides nothing.
+type LayoutChoice struct {
+	HeaderRowNumber *int
+	// Fields has one entry per column.
+	Fields []Field
+}
+
+// FindColumn returns the index of the column that holds field, or -1.
+func (l Layout) FindColumn(field Field) int {
+	return slices.IndexFunc(l.Columns, func(column Column) bool { return column.Field == field })
+}
+
+// HasName reports whether a column holds the student's name or a part of it.
+func (l Layout) HasName() bool {
+	return l.FindColumn(FieldFullName) >= 0 || l.FindColumn(FieldFirstName) >= 0 || l.FindColumn(FieldLastName) >= 0
+}
+
+// ScoreSheet rates how much the first rows of a sheet look like a list of students.
+func ScoreSheet(head []spreadsheet.Row) int {
+	return countMappedFields(guessFields(findHeaderRow(head)))
+}
+
+// ResolveLayout guesses the layout of table, and applies choice over the guess.
+func ResolveLayout(table spreadsheet.Table, choice LayoutChoice) Layout {
+	header := findHeaderRow(table.Rows[:min(len(table.Rows), spreadsheet.HeadRowCount)])
+	if choice.HeaderRowNumber != nil {
+		header = spreadsheet.Row{Number: *choice.HeaderRowNumber}
+		if index := slices.IndexFunc(table.Rows, func(row spreadsheet.Row) bool { return row.Number == header.Number }); index >= 0 {
+			header = table.Rows[index]
+		}
+	}
+	fields := choice.Fields
+	if fields == nil {
+		fields = guessFields(header)
+	}
+
+	dataRows := selectDataRows(table, header.Number)
+	columnCount := len(header.Cells)
+	for _, row := range dataRows {
+		columnCount = max(columnCount, len(row.Cells))
+	}
+	columns := make([]Column, columnCount)
+	for index := range columns {
+		columns[index] = Column{Header: header.GetCell(index).Text, Samples: collectSamples(dataRows, index), Field: FieldIgnored}
+		if index < len(fields) {
+			columns[index].Field = fields[index]
+		}
+	}
+	return Layout{HeaderRowNumber: header.Number, Columns: columns}
+}
+
+// findHeaderRow returns the row of head that names the most fields. Where none is recognized, it is
+// the first row that is wider than a title, unless that row holds data; then it is the zero Row.
+func findHeaderRow(head []spreadsheet.Row) spreadsheet.Row {
+	widestValueCount := 0
+	for _, row := range head {
+		widestValueCount = max(widestValueCount, row.CountValues())
+	}
+	var header spreadsheet.Row
+	bestMappedCount := -1
+	for _, row := range head {
+		mappedCount := countMappedFields(guessFields(row))
+		isWide := 2*row.CountValues() > widestValueCount
+		if mappedCount < 2 && !isWide {
+			continue
+		}
+		if mappedCount < 2 && slices.ContainsFunc(row.Cells, isNumericCell) {
+			break
+		}
+		// A single recognized word below an earlier candidate is more likely a name or a group.
+		if mappedCount > bestMappedCount && (mappedCount >= 2 || bestMappedCount < 0 || widestValueCount == 1) {
+			header, bestMappedCount = row, mappedCount
+		}
+	}
+	return header
+}
+
+func isNumericCell(cell spreadsheet.Cell) bool { return numericCellPattern.MatchString(cell.Text) }
+
+func selectDataRows(table spreadsheet.Table, headerRowNumber int) []spreadsheet.Row {
+	index := slices.IndexFunc(table.Rows, func(row spreadsheet.Row) bool { return row.Number > headerRowNumber })
+	if index < 0 {
+		return nil
+	}
+	return table.Rows[index:]
+}
+
+func collectSamples(rows []spreadsheet.Row, columnIndex int) []string {
+	samples := []string{}
+	for _, row := range rows {
+		if text := row.GetCell(columnIndex).Text; text != "" {
+			samples = append(samples, abbreviate(text))
+		}
+		if len(samples) == sampleCount {
+			break
+		}
+	}
+	return samples
+}
+
+// abbreviate shortens a value that is quoted in a message or a sample.
+func abbreviate(text string) string {
+	const maxLength = 40
+	if characters := []rune(text); len(characters) > maxLength {
+		return string(characters[:maxLength]) + "…"
+	}
+	return text
+}
