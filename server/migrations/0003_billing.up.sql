@@ -313,3 +313,10 @@ CREATE TRIGGER refund_sources_append_only BEFORE UPDATE OR DELETE ON refund_sour
     FOR EACH ROW EXECUTE FUNCTION reject_change_while_course_exists();
 CREATE TRIGGER payment_splits_no_delete BEFORE DELETE ON payment_splits
     FOR EACH ROW EXECUTE FUNCTION reject_change_while_course_exists();
+
+-- A course's currency is fixed once this is true.
+CREATE FUNCTION has_money_records(checked_course_id uuid) RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT EXISTS (SELECT FROM charges WHERE course_id = checked_course_id)
+        OR EXISTS (SELECT FROM payments WHERE course_id = checked_course_id)
+        OR EXISTS (SELECT FROM salary_payouts WHERE course_id = checked_course_id)
+$$;

@@ -1,0 +1,55 @@
+// Package app wires the services together. The production entry, the dev entry and the tests differ
+// only in the Dependencies that they pass.
+package app
+
+import (
+	"log/slog"
+	"net/http"
+	"net/netip"
+	"time"
+
+	"classtally/server/internal/auth"
+	"classtally/server/internal/clock"
+	"classtally/server/internal/course"
+	"classtally/server/internal/database"
+	"classtally/server/internal/httpapi"
+	"classtally/server/internal/job"
+)
+
+// Dependencies are the outside services and settings of the server.
+type Dependencies struct {
+	DB             *database.DB
+	Clock          clock.Clock
+	Logger         *slog.Logger
+	Google         auth.GoogleVerifier
+	Auth           auth.Config
+	TrustedProxies []netip.Prefix
+}
+
+// App is the wired server.
+type App struct {
+	Services *httpapi.Server
+	Handler  http.Handler
+	Jobs     []job.Job
+}
+
+// New wires the services, the HTTP handler and the jobs.
+func New(dependencies Dependencies) (*App, error) {
+	db, clock := dependencies.DB, dependencies.Clock
+	services := &httpapi.Server{
+		DB:             db,
+		Logger:         dependencies.Logger,
+		TrustedProxies: dependencies.TrustedProxies,
+
+		Auth:    auth.NewService(db, clock, dependencies.Google, dependencies.Auth),
+		Courses: course.NewService(db, clock),
+	}
+	handler, err := services.NewHandler()
+	if err != nil {
+		return nil, err
+	}
+	jobs := []job.Job{
+		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: services.Auth.DeleteExpiredRecords},
+	}
+	return &App{Services: services, Handler: handler, Jobs: jobs}, nil
+}

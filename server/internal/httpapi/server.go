@@ -1,0 +1,45 @@
+// Package httpapi serves the OpenAPI contract. A handler decodes, calls one service method and
+// encodes; the services authorize.
+package httpapi
+
+import (
+	"log/slog"
+	"net/http"
+	"net/netip"
+
+	"classtally/server/api"
+	"classtally/server/internal/auth"
+	"classtally/server/internal/course"
+	"classtally/server/internal/database"
+)
+
+// Server implements api.StrictServerInterface.
+type Server struct {
+	DB     *database.DB
+	Logger *slog.Logger
+	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
+
+	Auth    *auth.Service
+	Courses *course.Service
+}
+
+// NewHandler returns the handler of the whole API.
+func (s *Server) NewHandler() (http.Handler, error) {
+	contract, err := loadContract()
+	if err != nil {
+		return nil, err
+	}
+	operations := api.NewStrictHandlerWithOptions(s, []api.StrictMiddlewareFunc{validateTags}, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  s.writeDecodingError,
+		ResponseErrorHandlerFunc: s.writeError,
+	})
+	handler := api.HandlerWithOptions(operations, api.StdHTTPServerOptions{ErrorHandlerFunc: s.writeDecodingError})
+
+	// A request passes through these from the last to the first.
+	handler = s.validateAgainstContract(contract, handler)
+	handler = s.rejectInvalidText(contract, handler)
+	handler = s.authenticate(contract, handler)
+	handler = s.limitBody(contract, handler)
+	return s.logRequests(s.recoverPanics(s.identifyClient(handler))), nil
+}
