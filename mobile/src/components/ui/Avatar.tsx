@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { Tone } from '@/theme/tokens';
+import { getSeriesTone } from '@/theme/tones';
+import { getInitials } from '@/utils/text';
+import { Text } from './Text';
+import { TintedView } from './TintedView';
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  /** Defaults to a tone derived from `name`, so a person has one colour on every screen. */
+  tone?: Tone;
+}
+
+function getNameTone(name: string): Tone {
+  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return getSeriesTone(checksum);
+}
+
+export function Avatar({ name, size = 40, tone = getNameTone(name) }: AvatarProps): ReactElement {
+  return (
+    <TintedView
+      tone={tone}
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size }}
+    >
+      <Text
+        variant="strong"
+        color={tone}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name)}
+      </Text>
+    </TintedView>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+  /** Replaces the title while the device is offline. */
+  offlineMessage?: string;
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+  offlineMessage = 'You are offline',
+}: ErrorStateProps): ReactElement {
+  const isOnline = useIsOnline();
+  const action = { label: 'Retry', icon: 'refresh', onPress: () => void onRetry() } as const;
+  return isOnline ? (
+    <EmptyState
+      icon="alert-circle"
+      tone="danger"
+      title="This didn't load"
+      message={getErrorMessage(error)}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon="cloud-offline"
+      tone="warning"
+      title={offlineMessage}
+      message="This will load as soon as you are connected."
+      action={action}
+    />
+  );
+}

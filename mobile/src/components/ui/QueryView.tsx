@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ErrorState } from './ErrorState';
+import { hasBlockingError, type QueryState } from './queryState';
+import { SkeletonList } from './Skeleton';
+import { StaleDataNotice } from './StaleDataNotice';
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  offlineMessage?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's skeleton, its error with Retry, or its data. */
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  offlineMessage,
+  children,
+}: QueryViewProps<Data>): ReactElement {
+  if (hasBlockingError(query)) {
+    return (
+      <ErrorState error={query.error} onRetry={query.refetch} offlineMessage={offlineMessage} />
+    );
+  }
+  if (query.data === undefined) return <>{skeleton}</>;
+  return (
+    <>
+      <StaleDataNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}
