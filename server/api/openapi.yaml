@@ -139,6 +139,106 @@ paths:
           description: The account is deleted.
         default:
           $ref: "#/components/responses/Problem"
+  /audit-logs:
+    get:
+      operationId: listAuditLogs
+      summary: Lists the changes to money, fees, shares, salary terms and access, newest first.
+      parameters:
+        - name: studentId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Uuid"
+        - name: membershipId
+          in: query
+          description: Keeps the changes that this member made, and those that concern them.
+          schema:
+            $ref: "#/components/schemas/Uuid"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditLogList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payments:
+    get:
+      operationId: listPayments
+      summary: Lists the payments and refunds of up to 31 days, newest first, voided ones included.
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/LocalDate"
+        - name: to
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/LocalDate"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page, and the totals of the whole period.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CashEntryList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      summary: Returns a payment with what it settles now, its split and its refunds.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /refunds/{id}:
+    get:
+      operationId: getRefund
+      summary: Returns a refund with the payments that it came from and its split.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The refund.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RefundDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /finance/charts:
+    get:
+      operationId: getFinanceCharts
+      summary: Returns charged against collected for the six months up to month, and for its groups.
+      parameters:
+        - name: month
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/YearMonth"
+      responses:
+        "200":
+          description: The figures.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FinanceCharts"
+        default:
+          $ref: "#/components/responses/Problem"
   /courses:
     get:
       operationId: listCourses
@@ -255,6 +355,68 @@ paths:
                     type: array
                     items:
                       $ref: "#/components/schemas/Currency"
+        default:
+          $ref: "#/components/responses/Problem"
+  /debts:
+    get:
+      operationId: listDebts
+      summary: Returns the debt of every month, and a page of one month's debtors, largest first.
+      parameters:
+        - name: month
+          in: query
+          description: The month of items; the newest month with debt when absent.
+          schema:
+            $ref: "#/components/schemas/YearMonth"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The totals and the page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DebtList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /debts/carried:
+    get:
+      operationId: listCarriedDebts
+      summary: Lists the unpaid charges that are carried from frozen months, newest month first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CarriedDebtList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/debt-reminder:
+    get:
+      operationId: getDebtReminder
+      summary: Returns what a reminder to a student says, and where it can be sent.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The reminder's data.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DebtReminder"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: recordDebtReminder
+      summary: Records that the student was reminded today. The server sends no message.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The reminder is recorded.
         default:
           $ref: "#/components/responses/Problem"
 components:
@@ -470,6 +632,413 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/NamedReference"
+    AuditValueKind:
+      type: string
+      enum:
+        - amount
+        - balance
+        - percent
+        - date
+        - month
+        - text
+    AuditValue:
+      description: text holds minor units, basis points, a date, a month or words, as kind says.
+      type: object
+      required:
+        - kind
+        - text
+      properties:
+        kind:
+          $ref: "#/components/schemas/AuditValueKind"
+        text:
+          type: string
+    AuditChange:
+      description: A new value has no before, and a removed one has no after.
+      type: object
+      required:
+        - label
+      properties:
+        label:
+          type: string
+        before:
+          $ref: "#/components/schemas/AuditValue"
+        after:
+          $ref: "#/components/schemas/AuditValue"
+    AuditLog:
+      description: A change without actor was made by a job. student, group and member are whom it concerns.
+      type: object
+      required:
+        - id
+        - date
+        - time
+        - action
+        - summary
+        - reason
+        - changes
+      properties:
+        id:
+          type: integer
+          format: int64
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        time:
+          $ref: "#/components/schemas/LocalTime"
+        action:
+          type: string
+          description: entity.verb, such as payment.void.
+        summary:
+          type: string
+        reason:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditChange"
+        actor:
+          $ref: "#/components/schemas/NamedReference"
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        member:
+          $ref: "#/components/schemas/NamedReference"
+    AuditLogList:
+      description: studentName and memberName name the filters of the request.
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditLog"
+        nextCursor:
+          type: string
+        studentName:
+          type: string
+        memberName:
+          type: string
+    CashEntryKind:
+      type: string
+      enum:
+        - payment
+        - refund
+    CashEntry:
+      description: A payment, or a refund with a negative amount.
+      type: object
+      required:
+        - id
+        - kind
+        - student
+        - amountMinor
+        - method
+        - date
+        - staffName
+        - isVoided
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        kind:
+          $ref: "#/components/schemas/CashEntryKind"
+        receiptNumber:
+          type: integer
+          format: int64
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        staffName:
+          type: string
+          description: Who received the money or handed it over.
+        isVoided:
+          type: boolean
+    CashMethodTotal:
+      type: object
+      required:
+        - method
+        - netMinor
+      properties:
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        netMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    CashReceiverTotal:
+      type: object
+      required:
+        - receiver
+        - netMinor
+        - methods
+      properties:
+        receiver:
+          $ref: "#/components/schemas/NamedReference"
+        netMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        methods:
+          type: array
+          items:
+            $ref: "#/components/schemas/CashMethodTotal"
+    CashTotals:
+      description: Net is received less refunded. Voided records and opening credits are left out.
+      type: object
+      required:
+        - netMinor
+        - refundedMinor
+        - paymentCount
+        - methods
+        - receivers
+      properties:
+        netMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refundedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paymentCount:
+          type: integer
+        methods:
+          description: Every method, also one without money.
+          type: array
+          items:
+            $ref: "#/components/schemas/CashMethodTotal"
+        receivers:
+          type: array
+          items:
+            $ref: "#/components/schemas/CashReceiverTotal"
+    CashEntryList:
+      type: object
+      required:
+        - items
+        - totals
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CashEntry"
+        nextCursor:
+          type: string
+        totals:
+          $ref: "#/components/schemas/CashTotals"
+    CashVoid:
+      type: object
+      required:
+        - date
+        - reason
+      properties:
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        reason:
+          type: string
+    SavedSplitLine:
+      description: A line without teacher is for the course itself.
+      type: object
+      required:
+        - amountMinor
+        - groupNames
+      properties:
+        teacher:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        groupNames:
+          type: array
+          items:
+            type: string
+    PaymentAllocation:
+      type: object
+      required:
+        - chargeId
+        - month
+        - title
+        - amountMinor
+      properties:
+        chargeId:
+          $ref: "#/components/schemas/Uuid"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        title:
+          type: string
+          description: The group's name for a monthly charge, else the charge's description.
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    PaymentRefund:
+      description: The part of a refund that came from one payment.
+      type: object
+      required:
+        - id
+        - refundedOn
+        - amountMinor
+        - isVoided
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        refundedOn:
+          $ref: "#/components/schemas/LocalDate"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        isVoided:
+          type: boolean
+    PaymentDetail:
+      description: A payment without receiptNumber is an opening credit.
+      type: object
+      required:
+        - id
+        - student
+        - studentBalanceMinor
+        - amountMinor
+        - method
+        - paidOn
+        - note
+        - receivedBy
+        - allocations
+        - creditMinor
+        - refundedMinor
+        - refunds
+        - manual
+        - splits
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        receiptNumber:
+          type: integer
+          format: int64
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        studentBalanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          type: string
+        receivedBy:
+          $ref: "#/components/schemas/NamedReference"
+        allocations:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentAllocation"
+        creditMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refundedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refunds:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentRefund"
+        manual:
+          type: boolean
+          description: The split was edited by hand.
+        splits:
+          description: The lines add up to amountMinor less refundedMinor. Empty once voided.
+          type: array
+          items:
+            $ref: "#/components/schemas/SavedSplitLine"
+        void:
+          $ref: "#/components/schemas/CashVoid"
+    RefundSource:
+      type: object
+      required:
+        - paymentId
+        - paidOn
+        - amountMinor
+      properties:
+        paymentId:
+          $ref: "#/components/schemas/Uuid"
+        receiptNumber:
+          type: integer
+          format: int64
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    RefundDetail:
+      type: object
+      required:
+        - id
+        - student
+        - studentBalanceMinor
+        - amountMinor
+        - method
+        - refundedOn
+        - note
+        - handedOverBy
+        - sources
+        - splits
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        studentBalanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        refundedOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          type: string
+        handedOverBy:
+          $ref: "#/components/schemas/NamedReference"
+        sources:
+          type: array
+          items:
+            $ref: "#/components/schemas/RefundSource"
+        splits:
+          description: Negative amounts. Empty once voided.
+          type: array
+          items:
+            $ref: "#/components/schemas/SavedSplitLine"
+        void:
+          $ref: "#/components/schemas/CashVoid"
+    FinanceMonth:
+      description: Collected is the money received in the month, less its refunds.
+      type: object
+      required:
+        - month
+        - chargedMinor
+        - collectedMinor
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        chargedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        collectedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    FinanceGroup:
+      description: A row without group holds the money that belongs to no group.
+      type: object
+      required:
+        - chargedMinor
+        - collectedMinor
+      properties:
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        chargedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        collectedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    FinanceCharts:
+      type: object
+      required:
+        - months
+        - groups
+      properties:
+        months:
+          description: Oldest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/FinanceMonth"
+        groups:
+          description: Largest collected first. The rows add up to the last of months.
+          type: array
+          items:
+            $ref: "#/components/schemas/FinanceGroup"
     Currency:
       type: object
       required:
@@ -550,3 +1119,127 @@ components:
         isCurrencyFixed:
           type: boolean
           description: Always true for a teacher.
+    DebtMonth:
+      type: object
+      required:
+        - month
+        - amountMinor
+        - studentCount
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        studentCount:
+          type: integer
+    Debtor:
+      description: What one student owes for one month, carried charges aside.
+      type: object
+      required:
+        - student
+        - amountMinor
+        - titles
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        titles:
+          description: The group's name of each monthly charge, and the description of any other.
+          type: array
+          items:
+            type: string
+        lastRemindedOn:
+          $ref: "#/components/schemas/LocalDate"
+    DebtList:
+      description: totalMinor is monthlyMinor, the sum of months, plus carriedMinor.
+      type: object
+      required:
+        - totalMinor
+        - monthlyMinor
+        - carriedMinor
+        - studentCount
+        - months
+        - items
+      properties:
+        totalMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        monthlyMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        carriedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        studentCount:
+          type: integer
+        months:
+          type: array
+          items:
+            $ref: "#/components/schemas/DebtMonth"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Debtor"
+        nextCursor:
+          type: string
+    CarriedDebt:
+      type: object
+      required:
+        - chargeId
+        - student
+        - month
+        - amountMinor
+        - teacherNames
+      properties:
+        chargeId:
+          $ref: "#/components/schemas/Uuid"
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        teacherNames:
+          description: The teachers of the charge's month. Empty when it credits the course.
+          type: array
+          items:
+            type: string
+        lastRemindedOn:
+          $ref: "#/components/schemas/LocalDate"
+    CarriedDebtList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CarriedDebt"
+        nextCursor:
+          type: string
+    DebtReminder:
+      type: object
+      required:
+        - student
+        - amountMinor
+        - months
+        - phone
+        - parentName
+        - parentPhone
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        months:
+          type: array
+          items:
+            $ref: "#/components/schemas/YearMonth"
+        phone:
+          type: string
+        parentName:
+          type: string
+        parentPhone:
+          type: string
+        lastRemindedOn:
+          $ref: "#/components/schemas/LocalDate"

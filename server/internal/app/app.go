@@ -8,10 +8,12 @@ import (
 	"net/netip"
 	"time"
 
+	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/clock"
 	"classtally/server/internal/course"
 	"classtally/server/internal/database"
+	"classtally/server/internal/finance"
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
 )
@@ -41,8 +43,10 @@ func New(dependencies Dependencies) (*App, error) {
 		Logger:         dependencies.Logger,
 		TrustedProxies: dependencies.TrustedProxies,
 
-		Auth:    auth.NewService(db, clock, dependencies.Google, dependencies.Auth),
-		Courses: course.NewService(db, clock),
+		Auth:     auth.NewService(db, clock, dependencies.Google, dependencies.Auth),
+		Courses:  course.NewService(db, clock),
+		Activity: activity.NewService(db),
+		Finance:  finance.NewService(db, clock),
 	}
 	handler, err := services.NewHandler()
 	if err != nil {

@@ -8,9 +8,11 @@ import (
 	"net/netip"
 
 	"classtally/server/api"
+	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/course"
 	"classtally/server/internal/database"
+	"classtally/server/internal/finance"
 )
 
 // Server implements api.StrictServerInterface.
@@ -20,8 +22,10 @@ type Server struct {
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 
-	Auth    *auth.Service
-	Courses *course.Service
+	Auth     *auth.Service
+	Courses  *course.Service
+	Activity *activity.Service
+	Finance  *finance.Service
 }
 
 // NewHandler returns the handler of the whole API.
