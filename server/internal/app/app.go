@@ -13,9 +13,11 @@ import (
 	"classtally/server/internal/clock"
 	"classtally/server/internal/course"
 	"classtally/server/internal/database"
+	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
+	"classtally/server/internal/syllabus"
 )
 
 // Dependencies are the outside services and settings of the server.
@@ -45,6 +47,8 @@ func New(dependencies Dependencies) (*App, error) {
 
 		Auth:     auth.NewService(db, clock, dependencies.Google, dependencies.Auth),
 		Courses:  course.NewService(db, clock),
+		Exams:    exam.NewService(db, clock),
+		Syllabus: syllabus.NewService(db),
 		Activity: activity.NewService(db),
 		Finance:  finance.NewService(db, clock),
 	}

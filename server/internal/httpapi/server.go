@@ -12,7 +12,9 @@ import (
 	"classtally/server/internal/auth"
 	"classtally/server/internal/course"
 	"classtally/server/internal/database"
+	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
+	"classtally/server/internal/syllabus"
 )
 
 // Server implements api.StrictServerInterface.
@@ -24,6 +26,8 @@ type Server struct {
 
 	Auth     *auth.Service
 	Courses  *course.Service
+	Exams    *exam.Service
+	Syllabus *syllabus.Service
 	Activity *activity.Service
 	Finance  *finance.Service
 }

@@ -51,6 +51,8 @@ type Table struct {
 	Columns []Column
 	// RowCount is the number of rows that BuildRow returns.
 	RowCount int
+	// OmittedRowCount is the number of further rows that a preview did not load. It is 0 in a file.
+	OmittedRowCount int
 	// BuildRow returns the row at index. Rows are built on demand, so that a large export holds
 	// its query result only.
 	BuildRow func(index int) Row

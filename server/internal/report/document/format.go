@@ -30,7 +30,8 @@ func (f Formatter) Format(value Value) string {
 	case KindAmount:
 		return f.FormatAmount(value.Number)
 	case KindPercent:
-		return FormatHundredths(value.Number) + "%"
+		// Rates are shown in whole percents, as on the screens.
+		return strconv.FormatInt((value.Number+50)/100, 10) + "%"
 	case KindScore:
 		return FormatHundredths(value.Number)
 	case KindDate:

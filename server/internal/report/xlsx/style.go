@@ -93,7 +93,7 @@ func getNumberFormat(kind document.Kind, currency document.Currency) string {
 		}
 		return fmt.Sprintf(`"%s"%s`, currency.Symbol, digits)
 	case document.KindPercent:
-		return "0.0%"
+		return "0%"
 	case document.KindDate:
 		return "d mmm yyyy"
 	case document.KindMonth:
