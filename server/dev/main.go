@@ -14,12 +14,10 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
-	"golang.org/x/sync/errgroup"
 
 	"classtally/server/dev/devdb"
 	"classtally/server/dev/standin"
 	"classtally/server/internal/app"
-	"classtally/server/internal/job"
 )
 
 type config struct {
@@ -76,13 +74,10 @@ func run() (err error) {
 		return err
 	}
 
-	group, groupContext := errgroup.WithContext(ctx)
-	if *shouldRunJobs {
-		group.Go(func() error {
-			job.RunPeriodically(groupContext, application.Jobs, logger)
-			return nil
-		})
+	served := *application
+	served.Handler = routes.newHandler()
+	if !*shouldRunJobs {
+		served.Jobs = nil
 	}
-	group.Go(func() error { return app.Serve(groupContext, listener, routes.newHandler(), logger) })
-	return group.Wait()
+	return served.Run(ctx, listener)
 }

@@ -28,11 +28,16 @@ func (d *devRoutes) newHandler() http.Handler {
 	mux.Handle("POST /dev/reset", respondWithJSON(d.resetDatabase))
 	mux.Handle("PUT /dev/clock", respondWithJSON(d.setClock))
 	mux.Handle("POST /dev/jobs/run", respondWithJSON(d.runJobs))
+	mux.Handle("GET /dev/pushes", respondWithJSON(d.listPushes))
 	return allowCrossOriginRequests(mux)
 }
 
 func (d *devRoutes) listAccounts(*http.Request) (any, error) {
 	return demo.ListLogins(), nil
+}
+
+func (d *devRoutes) listPushes(*http.Request) (any, error) {
+	return d.standIns.Push.ListPushes(), nil
 }
 
 type clockResponse struct {
@@ -55,6 +60,7 @@ func (d *devRoutes) resetDatabase(request *http.Request) (any, error) {
 			return nil, err
 		}
 	}
+	d.standIns.Push.Clear()
 	d.standIns.Clock.Set(body.Now)
 	return clockResponse{Now: body.Now}, nil
 }

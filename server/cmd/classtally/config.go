@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 	"net/netip"
 	"time"
@@ -26,6 +27,8 @@ type serverConfig struct {
 	TokenLifetime   time.Duration  `env:"TOKEN_LIFETIME"   envDefault:"15m"`
 	SessionLifetime time.Duration  `env:"SESSION_LIFETIME" envDefault:"4320h"`
 	GoogleClientIDs []string       `env:"GOOGLE_CLIENT_IDS,notEmpty"`
+	PushRelayURL    string         `env:"PUSH_RELAY_URL"`
+	PushIOSTopic    string         `env:"PUSH_IOS_TOPIC"`
 }
 
 func loadServerConfig() (serverConfig, error) {
@@ -35,6 +38,9 @@ func loadServerConfig() (serverConfig, error) {
 	}
 	if len(config.SessionKey) < minKeyLength || len(config.CodeKey) < minKeyLength {
 		return config, fmt.Errorf("SESSION_KEY and ACCESS_CODE_KEY must each have at least %d characters", minKeyLength)
+	}
+	if config.PushRelayURL != "" && config.PushIOSTopic == "" {
+		return config, errors.New("PUSH_IOS_TOPIC must be set when PUSH_RELAY_URL is")
 	}
 	return config, nil
 }

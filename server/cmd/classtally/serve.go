@@ -7,13 +7,11 @@ import (
 	"net/http"
 	"time"
 
-	"golang.org/x/sync/errgroup"
-
 	"classtally/server/internal/app"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/clock"
 	"classtally/server/internal/database"
-	"classtally/server/internal/job"
+	"classtally/server/internal/notification"
 )
 
 const outgoingRequestTimeout = 10 * time.Second
@@ -40,14 +38,7 @@ func serve(ctx context.Context, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error {
-		job.RunPeriodically(ctx, application.Jobs, logger)
-		return nil
-	})
-	group.Go(func() error { return app.Serve(ctx, listener, application.Handler, logger) })
-	return group.Wait()
+	return application.Run(ctx, listener)
 }
 
 func newApp(ctx context.Context, config serverConfig, db *database.DB, logger *slog.Logger) (*app.App, error) {
@@ -56,11 +47,16 @@ func newApp(ctx context.Context, config serverConfig, db *database.DB, logger *s
 	if err != nil {
 		return nil, err
 	}
+	var pushSender notification.PushSender
+	if config.PushRelayURL != "" {
+		pushSender = notification.Relay{BaseURL: config.PushRelayURL, IOSTopic: config.PushIOSTopic, HTTPClient: httpClient}
+	}
 	return app.New(app.Dependencies{
 		DB:             db,
 		Clock:          clock.System{},
 		Logger:         logger,
 		Google:         google,
+		Push:           pushSender,
 		TrustedProxies: config.TrustedProxies,
 		Auth: auth.Config{
 			SessionKey:      []byte(config.SessionKey),

@@ -24,11 +24,12 @@ var CodeKey = []byte("dev-access-code-key")
 // Services holds one stand-in for each outside service.
 type Services struct {
 	Clock *Clock
+	Push  *PushRecorder
 }
 
 // NewServices returns stand-ins that tell the time with clock.
 func NewServices(clock *Clock) *Services {
-	return &Services{Clock: clock}
+	return &Services{Clock: clock, Push: &PushRecorder{}}
 }
 
 // NewDependencies returns the dependencies of a server that uses the stand-ins.
@@ -38,6 +39,7 @@ func (s *Services) NewDependencies(db *database.DB, logger *slog.Logger) app.Dep
 		Clock:  s.Clock,
 		Logger: logger,
 		Google: GoogleVerifier{},
+		Push:   s.Push,
 		Auth: auth.Config{
 			SessionKey:      []byte("dev-session-key"),
 			CodeKey:         CodeKey,

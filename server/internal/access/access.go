@@ -23,6 +23,28 @@ type Principal struct {
 	Code *Code
 }
 
+// GetAccountID returns the id of the user or of the access code.
+func (p Principal) GetAccountID() uuid.UUID {
+	if p.Code != nil {
+		return p.Code.ID
+	}
+	return *p.UserID
+}
+
+// RequireCourse returns the course of an access code, or the one that an admin or teacher chose.
+func (p Principal) RequireCourse() (Course, error) {
+	switch {
+	case p.Code != nil:
+		return p.Code.Course, nil
+	case p.Member != nil:
+		return p.Member.Course, nil
+	default:
+		return Course{}, newCourseNotFoundError()
+	}
+}
+
+func newCourseNotFoundError() error { return problem.NotFound("course").WithCode("course_not_found") }
+
 // Member is an admin or a teacher, acting in one course.
 type Member struct {
 	ID          uuid.UUID
@@ -80,7 +102,7 @@ func RequireStaff(ctx context.Context) (Member, error) {
 		return Member{}, problem.Forbidden("operation requires role admin or teacher, not an access code")
 	}
 	if principal.Member == nil {
-		return Member{}, problem.NotFound("course").WithCode("course_not_found")
+		return Member{}, newCourseNotFoundError()
 	}
 	return *principal.Member, nil
 }

@@ -17,6 +17,8 @@ import (
 	"classtally/server/internal/finance"
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
+	"classtally/server/internal/notification"
+	"classtally/server/internal/realtime"
 	"classtally/server/internal/syllabus"
 )
 
@@ -28,6 +30,8 @@ type Dependencies struct {
 	Google         auth.GoogleVerifier
 	Auth           auth.Config
 	TrustedProxies []netip.Prefix
+	// Push is nil without a push relay.
+	Push notification.PushSender
 }
 
 // App is the wired server.
@@ -40,12 +44,15 @@ type App struct {
 // New wires the services, the HTTP handler and the jobs.
 func New(dependencies Dependencies) (*App, error) {
 	db, clock := dependencies.DB, dependencies.Clock
+	authService := auth.NewService(db, clock, dependencies.Google, dependencies.Auth)
 	services := &httpapi.Server{
 		DB:             db,
 		Logger:         dependencies.Logger,
 		TrustedProxies: dependencies.TrustedProxies,
+		Hub:            realtime.NewHub(db, clock, authService.Authenticate, dependencies.Logger),
+		Notifications:  notification.NewService(db, clock, dependencies.Push, dependencies.Logger),
 
-		Auth:     auth.NewService(db, clock, dependencies.Google, dependencies.Auth),
+		Auth:     authService,
 		Courses:  course.NewService(db, clock),
 		Exams:    exam.NewService(db, clock),
 		Syllabus: syllabus.NewService(db),
@@ -57,6 +64,9 @@ func New(dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	jobs := []job.Job{
+		{Name: "enqueueDueReminders", Interval: 20 * time.Second, Run: services.Notifications.EnqueueDueReminders},
+		{Name: "sendDuePushes", Interval: 5 * time.Second, Run: services.Notifications.SendDuePushes},
+		{Name: "deleteOldNotifications", Interval: time.Hour, Run: services.Notifications.DeleteOldNotifications},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: services.Auth.DeleteExpiredRecords},
 	}
 	return &App{Services: services, Handler: handler, Jobs: jobs}, nil

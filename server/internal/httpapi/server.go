@@ -14,6 +14,8 @@ import (
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
+	"classtally/server/internal/notification"
+	"classtally/server/internal/realtime"
 	"classtally/server/internal/syllabus"
 )
 
@@ -23,6 +25,8 @@ type Server struct {
 	Logger *slog.Logger
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
+	Hub            *realtime.Hub
+	Notifications  *notification.Service
 
 	Auth     *auth.Service
 	Courses  *course.Service
@@ -49,5 +53,17 @@ func (s *Server) NewHandler() (http.Handler, error) {
 	handler = s.rejectInvalidText(contract, handler)
 	handler = s.authenticate(contract, handler)
 	handler = s.limitBody(contract, handler)
+	handler = s.routeEvents(handler)
 	return s.logRequests(s.recoverPanics(s.identifyClient(handler))), nil
+}
+
+// routeEvents serves the WebSocket, which is outside the contract and authenticates itself.
+func (s *Server) routeEvents(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if request.URL.Path == "/events" {
+			s.Hub.ServeHTTP(writer, request)
+			return
+		}
+		next.ServeHTTP(writer, request)
+	})
 }

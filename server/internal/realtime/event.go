@@ -30,17 +30,20 @@ const (
 	TopicInbox Topic = "inbox"
 )
 
-// Event is one change in a course. Admins receive every event. Teachers and access codes receive
+// Event is one change in a course. Admins receive every event but another's inbox.
+// Teachers and access codes receive
 // those that concern them, and those that set none of StudentID, GroupID and MembershipID.
 type Event struct {
 	CourseID uuid.UUID `json:"courseId"`
 	Topic    Topic     `json:"topic"`
 	// StudentID reaches the student's codes, and the teachers of the student's groups.
 	StudentID *uuid.UUID `json:"studentId,omitempty"`
-	// GroupID reaches the group's teachers, and the codes of its students.
+	// GroupID reaches the group's teachers, and the codes of its students unless StudentID is set.
 	GroupID *uuid.UUID `json:"groupId,omitempty"`
 	// MembershipID reaches that teacher.
 	MembershipID *uuid.UUID `json:"membershipId,omitempty"`
+	// AccountID is the only recipient of a TopicInbox event: a user or an access code.
+	AccountID *uuid.UUID `json:"accountId,omitempty"`
 }
 
 // Publish sends events when the transaction of queries commits.

@@ -7,7 +7,10 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
+
+	"classtally/server/internal/job"
 )
 
 const (
@@ -21,8 +24,19 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Serve answers requests on listener until ctx is done, and then lets those in progress finish.
-func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
+// Run answers requests on listener, runs the jobs and passes on events until ctx is done. It then
+// lets the requests in progress finish.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	ctx, cancel := context.WithCancel(ctx)
+	var workers sync.WaitGroup
+	defer workers.Wait()
+	defer cancel()
+	workers.Go(func() { job.RunPeriodically(ctx, a.Jobs, a.Services.Logger) })
+	workers.Go(func() { a.Services.Hub.Run(ctx) })
+	return serveHTTP(ctx, listener, a.Handler, a.Services.Logger)
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
 		Handler:           limitRequestDuration(handler),
 		ReadHeaderTimeout: readHeaderTimeout,
