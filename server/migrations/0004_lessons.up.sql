@@ -141,6 +141,30 @@ WHERE NOT EXISTS (
       AND frozen_months.month = date_trunc('month', lessons.lesson_date::timestamp)::date
 );
 
+-- The teachers who may see and teach each lesson: its group's teachers, and its substitute. A
+-- substitute who is one of the group's teachers has two rows.
+CREATE VIEW lesson_teachers AS
+SELECT lessons.course_id, lessons.id AS lesson_id, lessons.lesson_date, lessons.state, group_teachers.membership_id
+FROM lessons
+JOIN group_teachers ON group_teachers.group_id = lessons.group_id
+UNION ALL
+SELECT course_id, id AS lesson_id, lesson_date, state, teacher_membership_id AS membership_id
+FROM lessons
+WHERE has_substitute;
+
+-- A lesson with the names and counts that staff screens show. An absent title is empty.
+CREATE VIEW lesson_summaries AS
+SELECT lessons.*,
+       groups.name AS group_name,
+       memberships.display_name AS teacher_name,
+       coalesce((SELECT title FROM syllabus_topics WHERE syllabus_topics.id = lessons.topic_id), '')::text AS topic_title,
+       coalesce((SELECT title FROM closed_ranges WHERE closed_ranges.id = lessons.closed_range_id), '')::text AS closed_range_title,
+       (SELECT count(*) FROM attendance WHERE attendance.lesson_id = lessons.id)::integer AS marked_count,
+       (SELECT count(*) FROM attendance WHERE attendance.lesson_id = lessons.id AND attendance.status <> 'absent')::integer AS attended_count
+FROM lessons
+JOIN groups ON groups.id = lessons.group_id
+JOIN memberships ON memberships.id = lessons.teacher_membership_id;
+
 -- A topic is covered once a done lesson names it. covered_on is the first such lesson's date.
 CREATE VIEW covered_topics AS
 SELECT course_id, group_id, topic_id::uuid AS topic_id, min(lesson_date)::date AS covered_on

@@ -17,6 +17,7 @@ import (
 	"classtally/server/internal/finance"
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
+	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/syllabus"
@@ -54,6 +55,7 @@ func New(dependencies Dependencies) (*App, error) {
 
 		Auth:     authService,
 		Courses:  course.NewService(db, clock),
+		Lessons:  lesson.NewService(db, clock),
 		Exams:    exam.NewService(db, clock),
 		Syllabus: syllabus.NewService(db),
 		Activity: activity.NewService(db),
@@ -68,6 +70,7 @@ func New(dependencies Dependencies) (*App, error) {
 		{Name: "sendDuePushes", Interval: 5 * time.Second, Run: services.Notifications.SendDuePushes},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: services.Notifications.DeleteOldNotifications},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: services.Auth.DeleteExpiredRecords},
+		{Name: "generateLessons", Interval: time.Minute, Run: services.Lessons.GenerateDueLessons},
 	}
 	return &App{Services: services, Handler: handler, Jobs: jobs}, nil
 }

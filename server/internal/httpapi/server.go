@@ -14,6 +14,7 @@ import (
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
+	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/syllabus"
@@ -30,6 +31,7 @@ type Server struct {
 
 	Auth     *auth.Service
 	Courses  *course.Service
+	Lessons  *lesson.Service
 	Exams    *exam.Service
 	Syllabus *syllabus.Service
 	Activity *activity.Service
