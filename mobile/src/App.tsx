@@ -3,8 +3,19 @@ import '../global.css';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
-const routes = require.context('./app');
+import { ServicesContext } from '@/contexts/ServicesContext';
+import type { Services } from '@/services/types';
 
-export function App(): ReactElement {
-  return <ExpoRoot context={routes} />;
+const routes = require.context('./app', true, /\.tsx?$/);
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
 }

@@ -1,6 +1,14 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppProviders } from '@/components/app/AppProviders';
+import { RootNavigator } from '@/components/app/RootNavigator';
+
+export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
+
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppProviders>
+      <RootNavigator />
+    </AppProviders>
+  );
 }

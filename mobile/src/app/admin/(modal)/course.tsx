@@ -1,0 +1,1 @@
+export { CourseDetailsScreen as default } from '@/components/settings/CourseDetailsScreen';

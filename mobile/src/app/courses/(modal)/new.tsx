@@ -1,0 +1,1 @@
+export { CreateCourseScreen as default } from '@/components/accounts/CreateCourseScreen';

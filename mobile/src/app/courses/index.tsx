@@ -1,0 +1,1 @@
+export { CoursePickerScreen as default } from '@/components/accounts/CoursePickerScreen';

@@ -1,0 +1,22 @@
+/** The part of WebSocket that the app uses. It stays connecting until a test opens it. */
+export class FakeWebSocket {
+  onopen?: () => void;
+  onmessage?: (event: { data: string }) => void;
+  onclose?: () => void;
+  readonly sentMessages: unknown[] = [];
+  isClosed = false;
+
+  constructor(readonly url: string) {}
+
+  send(data: string): void {
+    this.sentMessages.push(JSON.parse(data));
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  receiveMessage(message: object): void {
+    this.onmessage?.({ data: JSON.stringify(message) });
+  }
+}
