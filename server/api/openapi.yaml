@@ -933,6 +933,138 @@ paths:
                       $ref: "#/components/schemas/UpcomingReminder"
         default:
           $ref: "#/components/responses/Problem"
+  /salaries:
+    get:
+      operationId: listSalaries
+      summary: Lists each teacher's salary for a month, by name.
+      description: A deactivated teacher is listed while their running total is not zero.
+      parameters:
+        - $ref: "#/components/parameters/SalaryMonth"
+      responses:
+        "200":
+          description: The month's salaries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /salaries/{id}:
+    get:
+      operationId: getSalaryBreakdown
+      summary: Returns the month of the teacher with this membership id, down to each lesson.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/SalaryMonth"
+      responses:
+        "200":
+          description: The breakdown.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryBreakdown"
+        default:
+          $ref: "#/components/responses/Problem"
+  /salaries/{id}/entries:
+    get:
+      operationId: listSalaryEntries
+      summary: Lists the split entries that make up a teacher's collected share, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/SalaryMonth"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryEntryPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teaching/salary:
+    get:
+      operationId: getOwnSalary
+      summary: Returns the caller's own salary for a month, with totals per group.
+      parameters:
+        - $ref: "#/components/parameters/SalaryMonth"
+      responses:
+        "200":
+          description: The caller's salary.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryStatement"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payouts:
+    post:
+      operationId: recordPayout
+      summary: Records money handed to a teacher for a month.
+      description: A payout above what is left of the month's salary is a 409 `payout_exceeds_salary`
+        unless isOverrideConfirmed is set. The same clientId and body returns the first result, and
+        the same clientId with another body is a 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalaryPayoutInput"
+      responses:
+        "201":
+          description: The payout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryPayout"
+        default:
+          $ref: "#/components/responses/Problem"
+  /client-ids/payouts/{clientId}:
+    get:
+      operationId: getPayoutByClientId
+      summary: Tells whether a payout whose response was lost is recorded.
+      parameters:
+        - name: clientId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ClientId"
+      responses:
+        "200":
+          description: The payout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryPayout"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payouts/{id}/void:
+    post:
+      operationId: voidPayout
+      summary: Marks a payout as recorded in error, which excludes it from every total.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - reason
+              properties:
+                reason:
+                  $ref: "#/components/schemas/Reason"
+      responses:
+        "200":
+          description: The voided payout.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalaryPayout"
+        default:
+          $ref: "#/components/responses/Problem"
   /groups/{id}/syllabus:
     get:
       operationId: getSyllabus
@@ -1026,6 +1158,119 @@ paths:
                 $ref: "#/components/schemas/Syllabus"
         default:
           $ref: "#/components/responses/Problem"
+  /teachers:
+    get:
+      operationId: listTeachers
+      summary: Lists every teacher and admin of the course, active ones first, by name.
+      responses:
+        "200":
+          description: The course's staff.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: inviteTeacher
+      summary: Adds a teacher or admin by Google e-mail address, and mails the invitation.
+      description: The membership is saved whether or not the mail is delivered.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeacherInput"
+      responses:
+        "201":
+          description: The new membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherInvitation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teachers/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getTeacher
+      summary: Returns a teacher with their salary terms.
+      responses:
+        "200":
+          description: The teacher.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateTeacher
+      summary: Changes a teacher's name, role or salary terms, or an invitation's address.
+      description: Demoting the last active admin is a 409 `last_admin`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeacherUpdate"
+      responses:
+        "200":
+          description: The teacher.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teachers/{id}/invitation:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: resendTeacherInvitation
+      summary: Mails the invitation again to a teacher who has not signed in.
+      responses:
+        "200":
+          description: The outcome of the mail.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherInvitation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teachers/{id}/deactivate:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: deactivateTeacher
+      summary: Ends a teacher's access.
+      description: A 409 `teacher_has_groups` while they teach an active group, and a 409 `last_admin` for
+        the last active admin.
+      responses:
+        "200":
+          description: The teacher.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teachers/{id}/reactivate:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: reactivateTeacher
+      summary: Restores a deactivated teacher's access.
+      responses:
+        "200":
+          description: The teacher.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeacherDetail"
+        default:
+          $ref: "#/components/responses/Problem"
 components:
   securitySchemes:
     sessionToken:
@@ -1077,6 +1322,12 @@ components:
       in: query
       schema:
         $ref: "#/components/schemas/Uuid"
+    SalaryMonth:
+      name: month
+      in: query
+      required: true
+      schema:
+        $ref: "#/components/schemas/YearMonth"
   responses:
     Problem:
       description: The request was refused or failed.
@@ -2624,6 +2875,332 @@ components:
         remindAt:
           type: string
           format: date-time
+    Salary:
+      type: object
+      required:
+        - teacher
+        - isActive
+        - month
+        - terms
+        - lessonCount
+        - collectedMinor
+        - earnedMinor
+        - paidMinor
+        - remainingMinor
+        - runningTotalMinor
+        - suggestedPayoutMinor
+      properties:
+        teacher:
+          $ref: "#/components/schemas/NamedReference"
+        isActive:
+          type: boolean
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        terms:
+          $ref: "#/components/schemas/SalaryTerms"
+        lessonCount:
+          type: integer
+          description: Done lessons that the teacher taught.
+        collectedMinor:
+          type: integer
+          format: int64
+          description: The month's split entries.
+        earnedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        remainingMinor:
+          type: integer
+          format: int64
+          description: Negative when overpaid.
+        runningTotalMinor:
+          type: integer
+          format: int64
+          description: Earned less paid over all months.
+        suggestedPayoutMinor:
+          type: integer
+          format: int64
+          description: The smaller of remainingMinor and runningTotalMinor, and at least 0.
+    SalaryOutstanding:
+      description: The running totals that are above zero.
+      type: object
+      required:
+        - amountMinor
+        - teacherCount
+      properties:
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        teacherCount:
+          type: integer
+    SalaryList:
+      type: object
+      required:
+        - items
+        - earnedMinor
+        - paidMinor
+        - remainingMinor
+        - outstanding
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Salary"
+        earnedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        remainingMinor:
+          type: integer
+          format: int64
+          description: What is left to pay for the month. One teacher's overpayment does not lower it.
+        outstanding:
+          $ref: "#/components/schemas/SalaryOutstanding"
+    SalaryGroupTotal:
+      description: group is absent for manual split lines that belong to no group.
+      type: object
+      required:
+        - lessonCount
+        - collectedMinor
+        - earnedMinor
+      properties:
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        lessonCount:
+          type: integer
+        collectedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        earnedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    SalaryOpenMonth:
+      type: object
+      required:
+        - month
+        - remainingMinor
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        remainingMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    SalaryStatementPayout:
+      type: object
+      required:
+        - id
+        - amountMinor
+        - method
+        - paidOn
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+    SalaryStatement:
+      description: What a teacher may see of their month. It has no student, payment or note.
+      type: object
+      required:
+        - salary
+        - groups
+        - payouts
+        - openMonths
+      properties:
+        salary:
+          $ref: "#/components/schemas/Salary"
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryGroupTotal"
+        payouts:
+          description: The payouts that are not void, newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryStatementPayout"
+        openMonths:
+          description: The other months that add to the running total, newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryOpenMonth"
+    SalaryLesson:
+      type: object
+      required:
+        - id
+        - groupName
+        - date
+        - startTime
+        - isSubstitution
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        groupName:
+          type: string
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        startTime:
+          $ref: "#/components/schemas/LocalTime"
+        isSubstitution:
+          type: boolean
+    SalaryBreakdown:
+      type: object
+      required:
+        - salary
+        - groups
+        - payouts
+        - openMonths
+        - lessons
+      properties:
+        salary:
+          $ref: "#/components/schemas/Salary"
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryGroupTotal"
+        payouts:
+          description: Newest first, voided ones included.
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryPayout"
+        openMonths:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryOpenMonth"
+        lessons:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryLesson"
+    SalaryEntryKind:
+      description: A reallocation is money that followed its payment to another charge.
+      type: string
+      enum:
+        - payment
+        - reallocation
+        - refund
+    SalaryEntry:
+      type: object
+      required:
+        - id
+        - kind
+        - date
+        - amountMinor
+        - paymentId
+        - paymentAmountMinor
+        - paymentDate
+        - student
+        - isManual
+        - counterparts
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: "#/components/schemas/SalaryEntryKind"
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paymentId:
+          $ref: "#/components/schemas/Uuid"
+        paymentAmountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paymentDate:
+          $ref: "#/components/schemas/LocalDate"
+        receiptNumber:
+          type: integer
+          format: int64
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        groupName:
+          type: string
+        isManual:
+          type: boolean
+        counterparts:
+          description: For a reallocation, where the money came from or went to.
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryEntryCounterpart"
+    SalaryEntryCounterpart:
+      description: teacherName is absent for the course's own line.
+      type: object
+      properties:
+        teacherName:
+          type: string
+        groupName:
+          type: string
+    SalaryEntryPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalaryEntry"
+        nextCursor:
+          type: string
+    SalaryPayoutInput:
+      type: object
+      required:
+        - clientId
+        - membershipId
+        - month
+        - amountMinor
+        - method
+        - paidOn
+        - note
+        - isOverrideConfirmed
+      properties:
+        clientId:
+          $ref: "#/components/schemas/ClientId"
+        membershipId:
+          $ref: "#/components/schemas/Uuid"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        amountMinor:
+          $ref: "#/components/schemas/PositiveAmountMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          type: string
+          maxLength: 500
+        isOverrideConfirmed:
+          type: boolean
+    SalaryPayout:
+      type: object
+      required:
+        - id
+        - teacher
+        - month
+        - amountMinor
+        - method
+        - paidOn
+        - note
+        - isOverride
+        - handedOverByName
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        teacher:
+          $ref: "#/components/schemas/NamedReference"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          type: string
+        isOverride:
+          type: boolean
+          description: It took the month's payouts above the salary.
+        handedOverByName:
+          type: string
+        voidReason:
+          type: string
+          description: Present once the payout is void.
     SyllabusTopicTitle:
       type: string
       minLength: 1
@@ -2687,3 +3264,173 @@ components:
             $ref: "#/components/schemas/SyllabusTopic"
         coveredCount:
           type: integer
+    TeacherEmail:
+      type: string
+      maxLength: 254
+      pattern: ^[^@\s]+@[^@\s]+\.[^@\s]+$
+      x-oapi-codegen-extra-tags:
+        validate: email
+    TeacherInput:
+      type: object
+      required:
+        - displayName
+        - email
+        - role
+      properties:
+        displayName:
+          $ref: "#/components/schemas/Name"
+        email:
+          $ref: "#/components/schemas/TeacherEmail"
+        role:
+          $ref: "#/components/schemas/Role"
+        salaryTerms:
+          $ref: "#/components/schemas/SalaryTerms"
+    TeacherUpdate:
+      type: object
+      required:
+        - displayName
+        - email
+        - role
+        - version
+      properties:
+        displayName:
+          $ref: "#/components/schemas/Name"
+        email:
+          $ref: "#/components/schemas/TeacherEmail"
+        role:
+          $ref: "#/components/schemas/Role"
+        salaryChange:
+          $ref: "#/components/schemas/TeacherSalaryChange"
+        version:
+          $ref: "#/components/schemas/Version"
+    TeacherSalaryChange:
+      description: Terms that replace those of fromMonth and of every later month.
+      type: object
+      required:
+        - fromMonth
+        - terms
+      properties:
+        fromMonth:
+          $ref: "#/components/schemas/YearMonth"
+        terms:
+          $ref: "#/components/schemas/SalaryTerms"
+    TeacherSalaryPeriod:
+      description: fromMonth is absent for the terms given with the invitation, which also cover backdated
+        payments and lessons. toMonth is absent for the last terms.
+      type: object
+      required:
+        - terms
+      properties:
+        fromMonth:
+          $ref: "#/components/schemas/YearMonth"
+        toMonth:
+          $ref: "#/components/schemas/YearMonth"
+        terms:
+          $ref: "#/components/schemas/SalaryTerms"
+    TeacherGroup:
+      type: object
+      required:
+        - id
+        - name
+        - shareBasisPoints
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        name:
+          type: string
+        shareBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+    Teacher:
+      description: A membership. Its id is the membershipId of other schemas.
+      type: object
+      required:
+        - id
+        - displayName
+        - email
+        - role
+        - isActive
+        - hasSignedIn
+        - salaryTerms
+        - groups
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        displayName:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        isActive:
+          type: boolean
+        hasSignedIn:
+          type: boolean
+          description: False until the invitation is accepted.
+        salaryTerms:
+          $ref: "#/components/schemas/SalaryTerms"
+        groups:
+          description: The active groups that they teach.
+          type: array
+          items:
+            $ref: "#/components/schemas/TeacherGroup"
+        version:
+          $ref: "#/components/schemas/Version"
+    TeacherList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Teacher"
+    TeacherDetail:
+      type: object
+      required:
+        - teacher
+        - salaryPeriods
+      properties:
+        teacher:
+          $ref: "#/components/schemas/Teacher"
+        salaryPeriods:
+          description: Newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/TeacherSalaryPeriod"
+    TeacherMailStatus:
+      type: string
+      enum:
+        - sent
+        - failed
+        - notConfigured
+    TeacherInvitation:
+      type: object
+      required:
+        - teacher
+        - mailStatus
+      properties:
+        teacher:
+          $ref: "#/components/schemas/Teacher"
+        mailStatus:
+          $ref: "#/components/schemas/TeacherMailStatus"
+    SalaryMode:
+      type: string
+      enum:
+        - percent
+        - perLesson
+    SalaryTerms:
+      description: The rate of the other mode is 0. A member without a salary has the percent mode and a
+        rate of 0.
+      type: object
+      required:
+        - mode
+        - rateBasisPoints
+        - rateMinor
+      properties:
+        mode:
+          $ref: "#/components/schemas/SalaryMode"
+        rateBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        rateMinor:
+          $ref: "#/components/schemas/AmountMinor"

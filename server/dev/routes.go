@@ -29,11 +29,16 @@ func (d *devRoutes) newHandler() http.Handler {
 	mux.Handle("PUT /dev/clock", respondWithJSON(d.setClock))
 	mux.Handle("POST /dev/jobs/run", respondWithJSON(d.runJobs))
 	mux.Handle("GET /dev/pushes", respondWithJSON(d.listPushes))
+	mux.Handle("GET /dev/mails", respondWithJSON(d.listMails))
 	return allowCrossOriginRequests(mux)
 }
 
 func (d *devRoutes) listAccounts(*http.Request) (any, error) {
 	return demo.ListLogins(), nil
+}
+
+func (d *devRoutes) listMails(*http.Request) (any, error) {
+	return d.standIns.Mail.ListMessages(), nil
 }
 
 func (d *devRoutes) listPushes(*http.Request) (any, error) {
@@ -61,6 +66,7 @@ func (d *devRoutes) resetDatabase(request *http.Request) (any, error) {
 		}
 	}
 	d.standIns.Push.Clear()
+	d.standIns.Mail.Clear()
 	d.standIns.Clock.Set(body.Now)
 	return clockResponse{Now: body.Now}, nil
 }

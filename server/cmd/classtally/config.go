@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+
+	"classtally/server/internal/mail"
 )
 
 const minKeyLength = 32
@@ -29,6 +31,7 @@ type serverConfig struct {
 	GoogleClientIDs []string       `env:"GOOGLE_CLIENT_IDS,notEmpty"`
 	PushRelayURL    string         `env:"PUSH_RELAY_URL"`
 	PushIOSTopic    string         `env:"PUSH_IOS_TOPIC"`
+	SMTP            mail.SMTPConfig
 }
 
 func loadServerConfig() (serverConfig, error) {

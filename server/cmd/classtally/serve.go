@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/auth"
 	"classtally/server/internal/clock"
 	"classtally/server/internal/database"
+	"classtally/server/internal/mail"
 	"classtally/server/internal/notification"
 )
 
@@ -51,12 +52,19 @@ func newApp(ctx context.Context, config serverConfig, db *database.DB, logger *s
 	if config.PushRelayURL != "" {
 		pushSender = notification.Relay{BaseURL: config.PushRelayURL, IOSTopic: config.PushIOSTopic, HTTPClient: httpClient}
 	}
+	var mailSender mail.Sender
+	if config.SMTP.Host != "" {
+		if mailSender, err = mail.NewSMTPSender(config.SMTP); err != nil {
+			return nil, err
+		}
+	}
 	return app.New(app.Dependencies{
 		DB:             db,
 		Clock:          clock.System{},
 		Logger:         logger,
 		Google:         google,
 		Push:           pushSender,
+		Mail:           mailSender,
 		TrustedProxies: config.TrustedProxies,
 		Auth: auth.Config{
 			SessionKey:      []byte(config.SessionKey),

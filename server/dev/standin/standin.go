@@ -25,11 +25,12 @@ var CodeKey = []byte("dev-access-code-key")
 type Services struct {
 	Clock *Clock
 	Push  *PushRecorder
+	Mail  *MailRecorder
 }
 
 // NewServices returns stand-ins that tell the time with clock.
 func NewServices(clock *Clock) *Services {
-	return &Services{Clock: clock, Push: &PushRecorder{}}
+	return &Services{Clock: clock, Push: &PushRecorder{}, Mail: &MailRecorder{}}
 }
 
 // NewDependencies returns the dependencies of a server that uses the stand-ins.
@@ -40,6 +41,7 @@ func (s *Services) NewDependencies(db *database.DB, logger *slog.Logger) app.Dep
 		Logger: logger,
 		Google: GoogleVerifier{},
 		Push:   s.Push,
+		Mail:   s.Mail,
 		Auth: auth.Config{
 			SessionKey:      []byte("dev-session-key"),
 			CodeKey:         CodeKey,

@@ -18,9 +18,12 @@ import (
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
 	"classtally/server/internal/lesson"
+	"classtally/server/internal/mail"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
+	"classtally/server/internal/salary"
 	"classtally/server/internal/syllabus"
+	"classtally/server/internal/teacher"
 )
 
 // Dependencies are the outside services and settings of the server.
@@ -33,6 +36,8 @@ type Dependencies struct {
 	TrustedProxies []netip.Prefix
 	// Push is nil without a push relay.
 	Push notification.PushSender
+	// Mail is nil without an SMTP server.
+	Mail mail.Sender
 }
 
 // App is the wired server.
@@ -55,6 +60,8 @@ func New(dependencies Dependencies) (*App, error) {
 
 		Auth:     authService,
 		Courses:  course.NewService(db, clock),
+		Teachers: teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
+		Salaries: salary.NewService(db, clock),
 		Lessons:  lesson.NewService(db, clock),
 		Exams:    exam.NewService(db, clock),
 		Syllabus: syllabus.NewService(db),

@@ -17,7 +17,9 @@ import (
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
+	"classtally/server/internal/salary"
 	"classtally/server/internal/syllabus"
+	"classtally/server/internal/teacher"
 )
 
 // Server implements api.StrictServerInterface.
@@ -31,6 +33,8 @@ type Server struct {
 
 	Auth     *auth.Service
 	Courses  *course.Service
+	Teachers *teacher.Service
+	Salaries *salary.Service
 	Lessons  *lesson.Service
 	Exams    *exam.Service
 	Syllabus *syllabus.Service
