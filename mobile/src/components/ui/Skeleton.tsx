@@ -28,7 +28,7 @@ function Pulse({ children }: { children: ReactNode }): ReactElement {
 
 /** One placeholder shape, sized by `className`. */
 export function Skeleton({ className }: { className?: string }): ReactElement {
-  return <View className={joinClassNames('rounded-control bg-surface', className)} />;
+  return <View className={joinClassNames('rounded-control bg-border', className)} />;
 }
 
 export function SkeletonCard({ height = 120 }: { height?: number }): ReactElement {
@@ -48,7 +48,7 @@ export function SkeletonList({ rowCount = 5 }: { rowCount?: number }): ReactElem
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 py-[11px]">
-            <View className="h-10 w-10 rounded-full bg-surface" />
+            <View className="h-10 w-10 rounded-full bg-border" />
             <View className="flex-1 gap-2">
               <Skeleton className={index % 2 === 0 ? 'h-3.5 w-3/5' : 'h-3.5 w-2/5'} />
               <Skeleton className="h-2.5 w-1/3" />
