@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import {
@@ -14,8 +14,10 @@ import {
   SkeletonList,
   Text,
   TextBox,
+  ThemedRoot,
 } from '@/components/ui';
 import { ThemeProvider } from '@/contexts/ThemeContext';
+import { spacing } from '@/theme/tokens';
 
 import type { TestLoginPrompt } from './TestLoginPrompt';
 import { createTestIdToken, fetchTestLogins, type TestLogins } from './testLogins';
@@ -36,10 +38,10 @@ export function TestLoginPicker(props: TestLoginPickerProps): ReactElement | nul
     <Modal onRequestClose={cancelRequest}>
       <SafeAreaProvider>
         <ThemeProvider>
-          <View className="flex-1 bg-background">
+          <ThemedRoot>
             <SafeAreaView style={{ flex: 1 }}>
               <ScrollView
-                contentContainerClassName="gap-3.5 p-5"
+                contentContainerStyle={{ gap: spacing.gap, padding: spacing.screenMargin }}
                 keyboardShouldPersistTaps="handled"
                 automaticallyAdjustKeyboardInsets
               >
@@ -49,7 +51,7 @@ export function TestLoginPicker(props: TestLoginPickerProps): ReactElement | nul
                 <Button label="Cancel" variant="ghost" onPress={cancelRequest} />
               </ScrollView>
             </SafeAreaView>
-          </View>
+          </ThemedRoot>
         </ThemeProvider>
       </SafeAreaProvider>
     </Modal>
@@ -72,28 +74,26 @@ function DemoLogins({ prompt, apiBaseUrl }: TestLoginPickerProps): ReactElement 
   if (hasFailed) return <Banner tone="danger" message={`No dev server at ${apiBaseUrl}.`} />;
   if (!logins) return <SkeletonList rowCount={3} />;
   return (
-    <>
-      <ListCard>
-        {logins.googleAccounts.map((account) => (
-          <ListRow
-            key={account.email}
-            title={account.name}
-            subtitle={account.description}
-            leading={<Avatar name={account.name} />}
-            onPress={() => prompt.answerRequest(account.idToken)}
-          />
-        ))}
-        {logins.accessCodes.map(({ code, description }) => (
-          <ListRow
-            key={code}
-            title={description}
-            subtitle={`Access code ${code}`}
-            leading={<IconTile icon="key-outline" tone="info" />}
-            onPress={() => openCodeEntry(code)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListCard>
+      {logins.googleAccounts.map((account) => (
+        <ListRow
+          key={account.email}
+          title={account.name}
+          subtitle={account.description}
+          leading={<Avatar name={account.name} />}
+          onPress={() => prompt.answerRequest(account.idToken)}
+        />
+      ))}
+      {logins.accessCodes.map(({ code, description }) => (
+        <ListRow
+          key={code}
+          title={description}
+          subtitle={`Access code ${code}`}
+          leading={<IconTile icon="key-outline" tone="info" />}
+          onPress={() => openCodeEntry(code)}
+        />
+      ))}
+    </ListCard>
   );
 }
 

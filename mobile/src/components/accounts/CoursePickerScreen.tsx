@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CourseMembership } from '@/api/schema';
 import {
@@ -29,6 +31,7 @@ function openCreateCourse(): void {
 }
 
 export function CoursePickerScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
   const store = useSessionStore();
   const account = useAccount();
   const query = useMemberships();
@@ -56,7 +59,13 @@ export function CoursePickerScreen(): ReactElement {
       title="Your courses"
       actions={<IconButton icon="person-outline" label="Account" onPress={accountSheet.open} />}
       onRefresh={query.refetch}
-      footer={hasCourses && <Button label="Create course" icon="add" onPress={openCreateCourse} />}
+      footer={
+        hasCourses && (
+          <View style={{ paddingBottom: insets.bottom }}>
+            <Button label="Create course" icon="add" onPress={openCreateCourse} />
+          </View>
+        )
+      }
     >
       <InterruptionBanner />
       <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>

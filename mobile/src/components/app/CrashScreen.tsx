@@ -2,7 +2,7 @@ import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui';
+import { EmptyState, ThemedRoot } from '@/components/ui';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
 /** Replaces the root layout after a render error, so it brings its own theme. */
@@ -13,15 +13,17 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
   return (
     <ThemeProvider>
-      <View className="flex-1 justify-center bg-background p-5">
-        <EmptyState
-          icon="warning-outline"
-          tone="danger"
-          title="Something went wrong"
-          message="Classtally ran into a problem. Everything you saved is safe."
-          action={{ label: 'Try again', onPress: () => void retry() }}
-        />
-      </View>
+      <ThemedRoot>
+        <View className="flex-1 justify-center p-5">
+          <EmptyState
+            icon="warning-outline"
+            tone="danger"
+            title="Something went wrong"
+            message="Classtally ran into a problem. Everything you saved is safe."
+            action={{ label: 'Try again', onPress: () => void retry() }}
+          />
+        </View>
+      </ThemedRoot>
     </ThemeProvider>
   );
 }

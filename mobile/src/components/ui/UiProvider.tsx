@@ -8,20 +8,18 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { vars } from 'nativewind';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { createNavigationTheme, createPaperTheme } from '@/theme/libraryThemes';
-import { colorVariableNames, type Colors } from '@/theme/tokens';
 
 import { ConfirmProvider } from './overlays/ConfirmProvider';
 import { ToastProvider } from './overlays/ToastProvider';
 import { PaperIcon } from './PaperIcon';
+import { ThemedRoot } from './ThemedRoot';
 
 const fonts = {
   Poppins_400Regular,
@@ -33,14 +31,6 @@ const fonts = {
 
 const paperSettings = { icon: PaperIcon };
 
-function createColorVariables(colors: Colors): Record<string, string> {
-  const entries = Object.entries(colors).map(([key, color]) => [
-    `--${colorVariableNames[key]}`,
-    color,
-  ]);
-  return vars(Object.fromEntries(entries));
-}
-
 /** Loads the fonts, applies the theme to every UI library, and hosts sheets, dialogs and toasts. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { scheme, colors } = useTheme();
@@ -50,9 +40,8 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
     () => ({
       paper: createPaperTheme(scheme),
       navigation: createNavigationTheme(scheme),
-      variables: createColorVariables(colors),
     }),
-    [scheme, colors],
+    [scheme],
   );
 
   useEffect(() => {
@@ -67,7 +56,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <View className="flex-1 bg-background" style={themes.variables}>
+        <ThemedRoot>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <NavigationThemeProvider value={themes.navigation}>
             <PaperProvider theme={themes.paper} settings={paperSettings}>
@@ -79,7 +68,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
               </ToastProvider>
             </PaperProvider>
           </NavigationThemeProvider>
-        </View>
+        </ThemedRoot>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

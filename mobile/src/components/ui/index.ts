@@ -35,6 +35,7 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './TextButton';
 export * from './TintedView';
+export * from './ThemedRoot';
 export * from './Touchable';
 export * from './types';
 export * from './UiProvider';
