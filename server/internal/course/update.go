@@ -8,6 +8,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/audit"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/lesson"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
 )
@@ -43,6 +44,11 @@ func (s *Service) UpdateCourse(ctx context.Context, input api.UpdateCourseJSONRe
 		}
 		if admin.Course, err = access.NewCourse(after); err != nil {
 			return err
+		}
+		if after.TimeZone != before.TimeZone {
+			if err := lesson.RegenerateCourseLessons(ctx, queries, after.ID, now); err != nil {
+				return err
+			}
 		}
 		err = audit.Record(ctx, queries, audit.Entry{
 			CourseID: after.ID, ActorID: &admin.ID, Time: now, Action: "course.update", Summary: "Changed the course's details",

@@ -9,6 +9,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/access"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/notification"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
 )
@@ -54,8 +55,11 @@ func (s *Service) CreateClosedRange(ctx context.Context, input api.ClosedRangeIn
 		lessonIDs, err := queries.CancelLessonsInClosedRange(ctx, store.CancelLessonsInClosedRangeParams{
 			CourseID: courseID, ClosedRangeID: closedRange.ID, FirstDate: input.FirstDate, LastDate: input.LastDate,
 		})
+		if err != nil {
+			return err
+		}
 		closedRange.CancelledLessonCount = len(lessonIDs)
-		return err
+		return notification.EnqueueLessonNotices(ctx, queries, courseID, lessonIDs, api.NotificationKindCancelled, s.clock.Now())
 	})
 	return closedRange, err
 }
@@ -69,15 +73,18 @@ func (s *Service) DeleteClosedRange(ctx context.Context, closedRangeID uuid.UUID
 	}
 	courseID := admin.Course.ID
 	return s.changeClosedRanges(ctx, courseID, func(queries *store.Queries) error {
-		_, err := queries.RestoreLessonsOfClosedRange(ctx, store.RestoreLessonsOfClosedRangeParams{CourseID: courseID, ClosedRangeID: closedRangeID})
+		lessonIDs, err := queries.RestoreLessonsOfClosedRange(ctx, store.RestoreLessonsOfClosedRangeParams{CourseID: courseID, ClosedRangeID: closedRangeID})
 		if err != nil {
 			return err
 		}
 		deletedCount, err := queries.DeleteClosedRange(ctx, store.DeleteClosedRangeParams{CourseID: courseID, ID: closedRangeID})
-		if err == nil && deletedCount == 0 {
+		if err != nil {
+			return err
+		}
+		if deletedCount == 0 {
 			return problem.NotFound("closed period")
 		}
-		return err
+		return notification.EnqueueLessonNotices(ctx, queries, courseID, lessonIDs, api.NotificationKindRestored, s.clock.Now())
 	})
 }
 

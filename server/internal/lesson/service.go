@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/clock"
 	"classtally/server/internal/database"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/notification"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
 )
@@ -58,8 +59,28 @@ func (s *Service) changeLesson(
 		if err := saveLesson(ctx, queries, after); err != nil {
 			return err
 		}
+		if kind, hasNotice := getNoticeKind(before, after); hasNotice {
+			err := notification.EnqueueLessonNotices(ctx, queries, member.Course.ID, []uuid.UUID{lessonID}, kind, s.clock.Now())
+			if err != nil {
+				return err
+			}
+		}
 		return publishChanges(ctx, queries, before, after)
 	})
+}
+
+// getNoticeKind returns what the lesson's teacher, students and parents are told about a change.
+func getNoticeKind(before, after store.Lesson) (kind api.NotificationKind, hasNotice bool) {
+	switch {
+	case before.State == stateScheduled && after.State == stateCancelled:
+		return api.NotificationKindCancelled, true
+	case before.State == stateCancelled && after.State == stateScheduled:
+		return api.NotificationKindRestored, true
+	case !before.ScheduledStart.Equal(after.ScheduledStart):
+		return api.NotificationKindMoved, true
+	default:
+		return "", false
+	}
 }
 
 func lockLessons(ctx context.Context, queries *store.Queries, member access.Member, lessonIDs []uuid.UUID) ([]store.Lesson, error) {
