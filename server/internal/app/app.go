@@ -12,6 +12,7 @@ import (
 	"classtally/server/internal/auth"
 	"classtally/server/internal/clock"
 	"classtally/server/internal/course"
+	"classtally/server/internal/dashboard"
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
@@ -58,15 +59,16 @@ func New(dependencies Dependencies) (*App, error) {
 		Hub:            realtime.NewHub(db, clock, authService.Authenticate, dependencies.Logger),
 		Notifications:  notification.NewService(db, clock, dependencies.Push, dependencies.Logger),
 
-		Auth:     authService,
-		Courses:  course.NewService(db, clock),
-		Teachers: teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
-		Salaries: salary.NewService(db, clock),
-		Lessons:  lesson.NewService(db, clock),
-		Exams:    exam.NewService(db, clock),
-		Syllabus: syllabus.NewService(db),
-		Activity: activity.NewService(db),
-		Finance:  finance.NewService(db, clock),
+		Auth:      authService,
+		Courses:   course.NewService(db, clock),
+		Dashboard: dashboard.NewService(db, clock),
+		Teachers:  teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
+		Salaries:  salary.NewService(db, clock),
+		Lessons:   lesson.NewService(db, clock),
+		Exams:     exam.NewService(db, clock),
+		Syllabus:  syllabus.NewService(db),
+		Activity:  activity.NewService(db),
+		Finance:   finance.NewService(db, clock),
 	}
 	handler, err := services.NewHandler()
 	if err != nil {

@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/course"
+	"classtally/server/internal/dashboard"
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
@@ -31,15 +32,16 @@ type Server struct {
 	Hub            *realtime.Hub
 	Notifications  *notification.Service
 
-	Auth     *auth.Service
-	Courses  *course.Service
-	Teachers *teacher.Service
-	Salaries *salary.Service
-	Lessons  *lesson.Service
-	Exams    *exam.Service
-	Syllabus *syllabus.Service
-	Activity *activity.Service
-	Finance  *finance.Service
+	Auth      *auth.Service
+	Courses   *course.Service
+	Dashboard *dashboard.Service
+	Teachers  *teacher.Service
+	Salaries  *salary.Service
+	Lessons   *lesson.Service
+	Exams     *exam.Service
+	Syllabus  *syllabus.Service
+	Activity  *activity.Service
+	Finance   *finance.Service
 }
 
 // NewHandler returns the handler of the whole API.
