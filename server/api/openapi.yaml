@@ -190,6 +190,25 @@ paths:
                 $ref: "#/components/schemas/CashEntryList"
         default:
           $ref: "#/components/responses/Problem"
+    post:
+      operationId: recordPayment
+      summary: Records a payment. A repeat returns the first result; another body is a 409
+        `client_id_reused`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PaymentInput"
+      responses:
+        "201":
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentRecord"
+        default:
+          $ref: "#/components/responses/Problem"
   /payments/{id}:
     get:
       operationId: getPayment
@@ -237,6 +256,85 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/FinanceCharts"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/charges:
+    get:
+      operationId: listStudentCharges
+      summary: Lists a student's active charges, newest first, to choose one to adjust or refund.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The charges.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LedgerChargeList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /charges:
+    post:
+      operationId: createCharge
+      summary: Adds a one-off charge.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChargeInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /charges/{id}:
+    get:
+      operationId: getCharge
+      summary: Returns a charge as it is now.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The charge.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LedgerCharge"
+        default:
+          $ref: "#/components/responses/Problem"
+  /charges/{id}/adjust:
+    post:
+      operationId: adjustCharge
+      summary: Sets a charge's amount. A frozen or cancelled charge is a 409 `charge_not_active`.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChargeAdjustmentInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /charges/{id}/write-off:
+    post:
+      operationId: writeOffCharge
+      summary: Reduces a charge to the amount already paid.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LedgerCorrectionInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
         default:
           $ref: "#/components/responses/Problem"
   /courses:
@@ -430,6 +528,125 @@ paths:
       responses:
         "204":
           description: The reminder is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrollments/quote:
+    post:
+      operationId: quoteEnrollment
+      summary: Prices the first month in a group, for a student who need not exist yet.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrollmentQuoteInput"
+      responses:
+        "200":
+          description: The quote.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EnrollmentQuote"
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrollments:
+    post:
+      operationId: createEnrollment
+      summary: Adds a student to a group. Overlapping dates are a 409 `already_enrolled`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrollmentInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrollments/{id}/end:
+    post:
+      operationId: endEnrollment
+      summary: Sets the last day attended. The day before startDate withdraws the enrollment.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrollmentEndInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrollments/{id}/transfer:
+    post:
+      operationId: transferEnrollment
+      summary: Ends the enrollment the day before startDate, and starts one in another group.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrollmentTransferInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrollments/{id}/dates:
+    put:
+      operationId: updateEnrollmentDates
+      summary: Corrects the dates and recomputes the months that they affect.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrollmentDatesInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/freeze:
+    post:
+      operationId: freezeMonth
+      summary: Freezes a month, and takes its charges to zero.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FreezeInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/unfreeze:
+    post:
+      operationId: unfreezeMonth
+      summary: Removes a freeze, and restores or posts the month's charges.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FreezeInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
         default:
           $ref: "#/components/responses/Problem"
   /groups/{id}/exams:
@@ -946,6 +1163,125 @@ paths:
                       $ref: "#/components/schemas/UpcomingReminder"
         default:
           $ref: "#/components/responses/Problem"
+  /payments/preview:
+    post:
+      operationId: previewPayment
+      summary: Returns the amount due, what an amount would settle, and its default split.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PaymentPreviewInput"
+      responses:
+        "200":
+          description: The preview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /client-ids/payments/{clientId}:
+    get:
+      operationId: findPayment
+      summary: Tells whether a save with a lost response was recorded. A 404 means that it was not.
+      parameters:
+        - $ref: "#/components/parameters/LedgerClientId"
+      responses:
+        "200":
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentRecord"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payments/{id}/void:
+    post:
+      operationId: voidPayment
+      summary: Excludes a wrong payment from every period. With a refund it is a 409 `payment_has_refund`.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LedgerCorrectionInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /payments/{id}/split:
+    put:
+      operationId: updatePaymentSplit
+      summary: Replaces the split of a payment that has no refund with a manual one.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PaymentSplitInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /refunds:
+    post:
+      operationId: recordRefund
+      summary: Returns credit, optionally after adjusting a charge. It is repeated like a payment.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefundInput"
+      responses:
+        "200":
+          description: The refund and its effect.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RefundResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /client-ids/refunds/{clientId}:
+    get:
+      operationId: findRefund
+      summary: Tells whether a save with a lost response was recorded. A 404 means that it was not.
+      parameters:
+        - $ref: "#/components/parameters/LedgerClientId"
+      responses:
+        "200":
+          description: The refund.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RefundRecord"
+        default:
+          $ref: "#/components/responses/Problem"
+  /refunds/{id}/void:
+    post:
+      operationId: voidRefund
+      summary: Excludes a wrong refund from every period.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LedgerCorrectionInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
   /salaries:
     get:
       operationId: listSalaries
@@ -1335,6 +1671,12 @@ components:
       in: query
       schema:
         $ref: "#/components/schemas/Uuid"
+    LedgerClientId:
+      name: clientId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ClientId"
     SalaryMonth:
       name: month
       in: query
@@ -1362,6 +1704,12 @@ components:
                 $ref: "#/components/schemas/SessionTokens"
               account:
                 $ref: "#/components/schemas/Account"
+    LedgerEffect:
+      description: The effect of the correction.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/LedgerEffect"
     CurrentNotificationSettings:
       description: The caller's settings.
       content:
@@ -1939,6 +2287,52 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/FinanceGroup"
+    LedgerChargeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerCharge"
+    ChargeInput:
+      description: The charge credits the teachers of groupId, or the course when that is absent. month is
+        the current one when absent, and never a later one.
+      type: object
+      required:
+        - studentId
+        - description
+        - amountMinor
+      properties:
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        description:
+          $ref: "#/components/schemas/Name"
+        amountMinor:
+          $ref: "#/components/schemas/PositiveAmountMinor"
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    ChargeAdjustmentInput:
+      description: The charge's new amount. reason is required unless dryRun is true.
+      type: object
+      required:
+        - amountMinor
+      properties:
+        amountMinor:
+          $ref: "#/components/schemas/AmountMinor"
+        reason:
+          $ref: "#/components/schemas/Reason"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
     Currency:
       type: object
       required:
@@ -2242,6 +2636,139 @@ components:
           type: string
         lastRemindedOn:
           $ref: "#/components/schemas/LocalDate"
+    EnrollmentQuoteInput:
+      description: With endDate, the quote is for the month of endDate, which prices leaving.
+      type: object
+      required:
+        - groupId
+        - startDate
+        - discountBasisPoints
+      properties:
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+    EnrollmentQuote:
+      description: The choices differ only when breakdown has a proration.
+      type: object
+      required:
+        - month
+        - breakdown
+        - proratedMinor
+        - fullMinor
+        - laterMonthCount
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        breakdown:
+          $ref: "#/components/schemas/ChargeBreakdown"
+        proratedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        fullMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        laterMonthCount:
+          type: integer
+          description: The months after month that have begun, and are charged in full at once.
+    EnrollmentInput:
+      description: firstBillingMonth is by default the month of startDate, or the current month when that
+        is later. pricing is prorated when absent.
+      type: object
+      required:
+        - studentId
+        - groupId
+        - startDate
+      properties:
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    EnrollmentEndInput:
+      type: object
+      required:
+        - endDate
+      properties:
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    EnrollmentTransferInput:
+      description: endPricing is for the group that is left, and startPricing for the new one.
+      type: object
+      required:
+        - groupId
+        - startDate
+      properties:
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        endPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        startPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    EnrollmentDatesInput:
+      description: An absent endDate reopens the enrollment. An absent pricing stays as it was while its
+        date does, and is otherwise prorated.
+      type: object
+      required:
+        - startDate
+      properties:
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
+        startPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        endPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    FreezeInput:
+      description: Without enrollmentIds, it applies to every enrollment that covers the month.
+      type: object
+      required:
+        - month
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        enrollmentIds:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/Uuid"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
     ExamMaxScore:
       type: integer
       minimum: 1
@@ -2394,6 +2921,215 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ExamRosterEntry"
+    LedgerVersion:
+      description: The version of a student's ledger that a preview was computed from. A save that sends a
+        stale one gets a 409 `ledger_changed`.
+      type: integer
+      format: int64
+      minimum: 0
+      maximum: 9007199254740991
+    LedgerDryRun:
+      description: When true, the operation answers as it would and saves nothing.
+      type: boolean
+    ChangeTiming:
+      description: The first month whose charges get a changed fee, discount or shares.
+      type: string
+      enum:
+        - thisMonth
+        - nextMonth
+    MonthChargeStatus:
+      description: The monthly charges that a change for "This month" would recompute.
+      type: object
+      required:
+        - chargeCount
+        - hasPayments
+      properties:
+        chargeCount:
+          type: integer
+        hasPayments:
+          type: boolean
+    MonthPricingMode:
+      type: string
+      enum:
+        - prorated
+        - full
+        - custom
+    MonthPricing:
+      description: How the first or last month of an enrollment is charged.
+      type: object
+      required:
+        - mode
+      properties:
+        mode:
+          $ref: "#/components/schemas/MonthPricingMode"
+        amountMinor:
+          $ref: "#/components/schemas/AmountMinor"
+    ChargeKind:
+      type: string
+      enum:
+        - monthly
+        - oneOff
+        - openingDebt
+    ChargeState:
+      description: A cancelled charge is for a month that its enrollment no longer covers.
+      type: string
+      enum:
+        - active
+        - frozen
+        - cancelled
+    ChargeAdjustmentKind:
+      type: string
+      enum:
+        - manual
+        - writeOff
+        - freeze
+        - unfreeze
+        - enrollmentChange
+        - feeChange
+        - discountChange
+    ChargeProrationUnit:
+      type: string
+      enum:
+        - lessons
+        - days
+    ChargeProration:
+      type: object
+      required:
+        - unit
+        - count
+        - total
+      properties:
+        unit:
+          $ref: "#/components/schemas/ChargeProrationUnit"
+        count:
+          type: integer
+        total:
+          type: integer
+    ChargeBreakdown:
+      type: object
+      required:
+        - feeMinor
+        - discountBasisPoints
+        - isOverridden
+      properties:
+        feeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        proration:
+          $ref: "#/components/schemas/ChargeProration"
+        isOverridden:
+          type: boolean
+          description: An admin set the amount, so it does not follow from the other fields.
+    LedgerCharge:
+      type: object
+      required:
+        - id
+        - studentId
+        - kind
+        - state
+        - month
+        - title
+        - breakdown
+        - amountMinor
+        - paidMinor
+        - unpaidMinor
+        - carriedFromFrozen
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        kind:
+          $ref: "#/components/schemas/ChargeKind"
+        state:
+          $ref: "#/components/schemas/ChargeState"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        title:
+          type: string
+          description: The group's name for a monthly charge, else the charge's description.
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        breakdown:
+          $ref: "#/components/schemas/ChargeBreakdown"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        unpaidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        carriedFromFrozen:
+          type: boolean
+    LedgerChargeChange:
+      type: object
+      required:
+        - charge
+        - isNew
+        - amountBeforeMinor
+        - paidBeforeMinor
+      properties:
+        charge:
+          $ref: "#/components/schemas/LedgerCharge"
+        isNew:
+          type: boolean
+        amountBeforeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidBeforeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    LedgerTeacherChange:
+      description: Signed changes. A teacher who is paid per lesson has no salary change.
+      type: object
+      required:
+        - teacher
+        - month
+        - collectedChangeMinor
+        - salaryChangeMinor
+      properties:
+        teacher:
+          $ref: "#/components/schemas/NamedReference"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        collectedChangeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        salaryChangeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    LedgerEffect:
+      description: What a correction does to one student's balance and to each teacher.
+      type: object
+      required:
+        - ledgerVersion
+        - balanceBeforeMinor
+        - balanceAfterMinor
+        - charges
+        - teachers
+      properties:
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+        balanceBeforeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        balanceAfterMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        charges:
+          description: The charges that are new, or whose amount, state or paid part changes.
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerChargeChange"
+        teachers:
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerTeacherChange"
+    LedgerCorrectionInput:
+      type: object
+      properties:
+        reason:
+          description: Required unless dryRun is true.
+          allOf:
+            - $ref: "#/components/schemas/Reason"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
     LessonMoveInput:
       type: object
       required:
@@ -2987,6 +3723,246 @@ components:
         remindAt:
           type: string
           format: date-time
+    LedgerNote:
+      type: string
+      maxLength: 500
+    SplitLineInput:
+      description: A line without membershipId is for the course itself.
+      type: object
+      required:
+        - amountMinor
+      properties:
+        membershipId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/AmountMinor"
+    SplitLinesInput:
+      description: Lines that do not add up to the payment get a 422 "Split must equal payment".
+      type: array
+      maxItems: 50
+      items:
+        $ref: "#/components/schemas/SplitLineInput"
+    ProposedSplitLine:
+      description: A line without teacher is for the course itself.
+      type: object
+      required:
+        - amountMinor
+        - shareBasisPoints
+        - groups
+      properties:
+        teacher:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        shareBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamedReference"
+    PaymentPreviewInput:
+      description: Without amountMinor, the preview is for the amount due.
+      type: object
+      required:
+        - studentId
+      properties:
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/PositiveAmountMinor"
+        firstChargeId:
+          $ref: "#/components/schemas/Uuid"
+    PaymentPreviewCharge:
+      type: object
+      required:
+        - charge
+        - settledMinor
+        - canBeFirst
+      properties:
+        charge:
+          $ref: "#/components/schemas/LedgerCharge"
+        settledMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        canBeFirst:
+          type: boolean
+          description: Its month has several unpaid charges, so it is a useful firstChargeId.
+    PaymentPreview:
+      type: object
+      required:
+        - student
+        - ledgerVersion
+        - amountDueMinor
+        - amountMinor
+        - balanceBeforeMinor
+        - balanceAfterMinor
+        - creditMinor
+        - charges
+        - splits
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+        amountDueMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        balanceBeforeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        balanceAfterMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        creditMinor:
+          description: The part of amountMinor that settles no charge.
+          allOf:
+            - $ref: "#/components/schemas/TotalMinor"
+        charges:
+          description: Every unpaid charge, in the order in which it is settled.
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentPreviewCharge"
+        splits:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProposedSplitLine"
+    PaymentInput:
+      description: paidOn is today when absent. firstChargeId puts that charge first within its month. The
+        split is manual when splits is present and differs from the default split.
+      type: object
+      required:
+        - clientId
+        - studentId
+        - amountMinor
+        - method
+      properties:
+        clientId:
+          $ref: "#/components/schemas/ClientId"
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/PositiveAmountMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          $ref: "#/components/schemas/LedgerNote"
+        firstChargeId:
+          $ref: "#/components/schemas/Uuid"
+        splits:
+          $ref: "#/components/schemas/SplitLinesInput"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    PaymentRecord:
+      type: object
+      required:
+        - id
+        - receiptNumber
+        - studentId
+        - amountMinor
+        - method
+        - paidOn
+        - manual
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        receiptNumber:
+          type: integer
+          format: int64
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        manual:
+          type: boolean
+          description: The split was edited by hand.
+    PaymentSplitInput:
+      type: object
+      required:
+        - splits
+      properties:
+        splits:
+          $ref: "#/components/schemas/SplitLinesInput"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    RefundAdjustmentInput:
+      description: The charge's new amount. reason is required unless dryRun is true.
+      type: object
+      required:
+        - chargeId
+        - amountMinor
+      properties:
+        chargeId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/AmountMinor"
+        reason:
+          $ref: "#/components/schemas/Reason"
+    RefundInput:
+      description: clientId is required unless dryRun is true. Without amountMinor, a dry run refunds all
+        the credit, which may be none. refundedOn is today when absent.
+      type: object
+      required:
+        - studentId
+        - method
+      properties:
+        clientId:
+          $ref: "#/components/schemas/ClientId"
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/PositiveAmountMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        refundedOn:
+          $ref: "#/components/schemas/LocalDate"
+        note:
+          $ref: "#/components/schemas/LedgerNote"
+        adjustment:
+          $ref: "#/components/schemas/RefundAdjustmentInput"
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
+    RefundRecord:
+      type: object
+      required:
+        - id
+        - studentId
+        - amountMinor
+        - method
+        - refundedOn
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        refundedOn:
+          $ref: "#/components/schemas/LocalDate"
+    RefundResult:
+      description: A dry run has no refund. A repeated request has an effect that changes nothing.
+      type: object
+      required:
+        - refundableMinor
+        - effect
+      properties:
+        refund:
+          $ref: "#/components/schemas/RefundRecord"
+        refundableMinor:
+          description: The student's credit after the adjustment and before the refund.
+          allOf:
+            - $ref: "#/components/schemas/TotalMinor"
+        effect:
+          $ref: "#/components/schemas/LedgerEffect"
     Salary:
       type: object
       required:

@@ -25,7 +25,9 @@ func runCommand(command string, logger *slog.Logger) error {
 	switch command {
 	case "serve":
 		return serve(ctx, logger)
+	case "verify-ledger":
+		return verifyLedger(ctx, os.Stdout)
 	default:
-		return errors.New("usage: classtally serve")
+		return errors.New("usage: classtally serve | verify-ledger")
 	}
 }

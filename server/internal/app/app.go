@@ -10,6 +10,7 @@ import (
 
 	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
+	"classtally/server/internal/billing"
 	"classtally/server/internal/clock"
 	"classtally/server/internal/course"
 	"classtally/server/internal/dashboard"
@@ -60,6 +61,7 @@ func New(dependencies Dependencies) (*App, error) {
 		Notifications:  notification.NewService(db, clock, dependencies.Push, dependencies.Logger),
 
 		Auth:      authService,
+		Billing:   billing.NewService(db, clock),
 		Courses:   course.NewService(db, clock),
 		Dashboard: dashboard.NewService(db, clock),
 		Teachers:  teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
@@ -75,6 +77,7 @@ func New(dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	jobs := []job.Job{
+		{Name: "postMonthlyCharges", Interval: 20 * time.Second, Run: services.Billing.PostDueCharges},
 		{Name: "enqueueDueReminders", Interval: 20 * time.Second, Run: services.Notifications.EnqueueDueReminders},
 		{Name: "sendDuePushes", Interval: 5 * time.Second, Run: services.Notifications.SendDuePushes},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: services.Notifications.DeleteOldNotifications},

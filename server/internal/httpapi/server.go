@@ -10,6 +10,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
+	"classtally/server/internal/billing"
 	"classtally/server/internal/course"
 	"classtally/server/internal/dashboard"
 	"classtally/server/internal/database"
@@ -33,6 +34,7 @@ type Server struct {
 	Notifications  *notification.Service
 
 	Auth      *auth.Service
+	Billing   *billing.Service
 	Courses   *course.Service
 	Dashboard *dashboard.Service
 	Teachers  *teacher.Service

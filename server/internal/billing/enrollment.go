@@ -1,0 +1,164 @@
+package billing
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"classtally/server/api"
+	"classtally/server/internal/audit"
+	"classtally/server/internal/calendar"
+	"classtally/server/internal/database/store"
+	"classtally/server/internal/problem"
+)
+
+// NewEnrollment describes a student who joins a group.
+type NewEnrollment struct {
+	StudentID uuid.UUID
+	GroupID   uuid.UUID
+	StartDate calendar.Date
+	// FirstBillingMonth is by default the month of StartDate, or the current month when that is later.
+	FirstBillingMonth *calendar.Month
+	// Pricing applies to the first billing month, which is prorated by default.
+	Pricing *api.MonthPricing
+}
+
+// CreateEnrollments adds students to groups, posts the months that have begun, and returns the ids.
+func (l *Ledger) CreateEnrollments(ctx context.Context, inputs []NewEnrollment) ([]uuid.UUID, error) {
+	write := newEnrollmentWrite()
+	for _, input := range inputs {
+		enrollment := buildEnrollment(input.StudentID, input.GroupID, input.StartDate, l.today)
+		err := setFirstBillingMonth(&enrollment, input.FirstBillingMonth, l.today)
+		if err != nil {
+			return nil, err
+		}
+		if enrollment.StartPricing, enrollment.StartAmountMinor, err = parsePricing(input.Pricing, "pricing"); err != nil {
+			return nil, err
+		}
+		write.inserts = append(write.inserts, enrollment)
+	}
+	roster, err := l.writeEnrollments(ctx, write)
+	if err != nil {
+		return nil, err
+	}
+	for _, enrollment := range write.inserts {
+		l.auditEnrollment("enrollment.create", "Added to "+roster.groups[enrollment.GroupID].Name, enrollment,
+			audit.Change{Label: "Start date", After: audit.Date(enrollment.StartDate)},
+			audit.Change{Label: "Billed from", After: audit.Month(enrollment.FirstBillingMonth)})
+	}
+	return collectIDs(write.inserts, getEnrollmentID), nil
+}
+
+// EndEnrollment sets the last day attended. pricing applies to that month, which is prorated by
+// default, and the charges of later months go to zero.
+func (l *Ledger) EndEnrollment(ctx context.Context, enrollmentID uuid.UUID, endDate calendar.Date, pricing *api.MonthPricing) error {
+	before, err := l.getEnrollment(ctx, enrollmentID)
+	if err != nil {
+		return err
+	}
+	after := before
+	if err := setEndDate(&after, &endDate); err != nil {
+		return err
+	}
+	if after.EndPricing, after.EndAmountMinor, err = parsePricing(pricing, "pricing"); err != nil {
+		return err
+	}
+	return l.updateEnrollment(ctx, before, after, "enrollment.end", "Removed from ")
+}
+
+func (l *Ledger) correctEnrollmentDates(ctx context.Context, before store.Enrollment, input api.EnrollmentDatesInput) (err error) {
+	after := before
+	setStartDate(&after, input.StartDate, l.today)
+	if err := setFirstBillingMonth(&after, input.FirstBillingMonth, l.today); err != nil {
+		return err
+	}
+	if err := setEndDate(&after, input.EndDate); err != nil {
+		return err
+	}
+	if input.StartPricing != nil || after.StartDate != before.StartDate || after.FirstBillingMonth != before.FirstBillingMonth {
+		if after.StartPricing, after.StartAmountMinor, err = parsePricing(input.StartPricing, "startPricing"); err != nil {
+			return err
+		}
+	}
+	if input.EndPricing != nil || !equalPointees(after.EndDate, before.EndDate) || before.StartDateBeforeArchive != nil {
+		if after.EndPricing, after.EndAmountMinor, err = parsePricing(input.EndPricing, "endPricing"); err != nil {
+			return err
+		}
+	}
+	return l.updateEnrollment(ctx, before, after, "enrollment.correctDates", "Corrected the dates in ")
+}
+
+func (l *Ledger) updateEnrollment(ctx context.Context, before, after store.Enrollment, action, summaryPrefix string) error {
+	write := newEnrollmentWrite()
+	write.addUpdate(before, after)
+	roster, err := l.writeEnrollments(ctx, write)
+	if err != nil {
+		return err
+	}
+	changes := audit.KeepChanged(
+		audit.Change{Label: "Start date", Before: audit.Date(before.StartDate), After: audit.Date(after.StartDate)},
+		audit.Change{Label: "Last day", Before: describeEndDate(before), After: describeEndDate(after)},
+		audit.Change{Label: "Billed from", Before: audit.Month(before.FirstBillingMonth), After: audit.Month(after.FirstBillingMonth)},
+	)
+	l.auditEnrollment(action, summaryPrefix+roster.groups[after.GroupID].Name, after, changes...)
+	return nil
+}
+
+// transferEnrollment moves the student's later freezes along, and bills the new group from the
+// day on which the old one stops being billed, even when that is in an earlier month.
+func (l *Ledger) transferEnrollment(ctx context.Context, source store.Enrollment, input api.EnrollmentTransferInput) (err error) {
+	if err := checkTransfer(source, input); err != nil {
+		return err
+	}
+	ended := source
+	if err := setEndDate(&ended, new(input.StartDate.AddDays(-1))); err != nil {
+		return err
+	}
+	if ended.EndPricing, ended.EndAmountMinor, err = parsePricing(input.EndPricing, "endPricing"); err != nil {
+		return err
+	}
+	target := buildEnrollment(source.StudentID, input.GroupID, input.StartDate, l.today)
+	target.FirstBillingMonth = pickLatest(input.StartDate.Month(), source.FirstBillingMonth)
+	if target.StartPricing, target.StartAmountMinor, err = parsePricing(input.StartPricing, "startPricing"); err != nil {
+		return err
+	}
+
+	write := newEnrollmentWrite()
+	write.addUpdate(source, ended)
+	write.addSuccessor(source, target)
+	roster, err := l.writeEnrollments(ctx, write)
+	if err != nil {
+		return err
+	}
+	sourceName, targetName := roster.groups[source.GroupID].Name, roster.groups[target.GroupID].Name
+	l.auditEnrollment("enrollment.transfer", "Transferred to "+targetName, target,
+		audit.Change{Label: "Group", Before: audit.Text(sourceName), After: audit.Text(targetName)},
+		audit.Change{Label: "Start date", After: audit.Date(target.StartDate)})
+	return nil
+}
+
+func checkTransfer(source store.Enrollment, input api.EnrollmentTransferInput) error {
+	switch {
+	case input.GroupID == source.GroupID:
+		return problem.Invalid("groupId", "Choose another group", fmt.Sprintf("groupId %s is the enrollment's own group", input.GroupID))
+	case input.StartDate.Before(source.StartDate):
+		return problem.Invalid("startDate", "The student wasn't in this group yet on that day",
+			fmt.Sprintf("startDate %s is before the enrollment's start %s", input.StartDate, source.StartDate))
+	case source.EndDate != nil && input.StartDate.After(source.EndDate.AddDays(1)):
+		return problem.Invalid("startDate", "The student has left this group by that day",
+			fmt.Sprintf("startDate %s is after the enrollment's end %s", input.StartDate, source.EndDate))
+	}
+	return nil
+}
+
+func (l *Ledger) auditEnrollment(action, summary string, enrollment store.Enrollment, changes ...audit.Change) {
+	l.addAuditEntry(audit.Entry{Action: action, Summary: summary, Changes: changes, StudentID: &enrollment.StudentID, GroupID: &enrollment.GroupID})
+}
+
+func describeEndDate(enrollment store.Enrollment) *audit.Value {
+	if enrollment.EndDate == nil {
+		return audit.Text("None")
+	}
+	return audit.Date(*enrollment.EndDate)
+}
