@@ -19,6 +19,7 @@ const layerZones = layers.slice(1).map((layer, index) => ({
     .slice(0, index + 1)
     .flat()
     .map(toSourcePath),
+  except: ['./schema.d.ts'],
   message: 'Imports run routes → components → hooks → contexts → services, api → theme, utils.',
 }));
 

@@ -4,7 +4,13 @@ import {
   createAuthorizedClient,
   requireData,
 } from '@/api/client';
-import type { Account, CourseInput, CourseMembership, SessionTokens } from '@/api/schema';
+import type {
+  Account,
+  CourseInput,
+  CourseMembership,
+  NotificationTarget,
+  SessionTokens,
+} from '@/api/schema';
 import { TokenManager } from '@/api/TokenManager';
 
 import { createTestIdToken, fetchTestLogins } from '../../dev/testLogins/testLogins';
@@ -26,6 +32,13 @@ export interface Actor {
 
 export interface StaffActor extends Actor {
   membership: CourseMembership;
+}
+
+export interface RecordedPush {
+  token: string;
+  title: string;
+  body: string;
+  target: NotificationTarget;
 }
 
 /** Controls one worker's dev server, and signs people in through its API. */
@@ -50,7 +63,7 @@ export class DevServer {
     await this.sendDevRequest('POST', '/dev/jobs/run');
   }
 
-  async listPushes(): Promise<unknown> {
+  async listPushes(): Promise<RecordedPush[]> {
     return (await this.sendDevRequest('GET', '/dev/pushes')).json();
   }
 

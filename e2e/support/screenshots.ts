@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import type { PushPermission } from '@/services/types';
+
 import type { AppDriver } from './AppDriver';
 import { type Actor, DEFAULT_NOW, type DemoRole, DevServer } from './DevServer';
 import { test as base } from './fixtures';
@@ -24,6 +26,7 @@ export interface Screenshot {
   steps?: (context: ScreenshotContext) => Promise<unknown>;
   /** A viewport taller than the phone shows a long screen whole. */
   height?: number;
+  pushPermission?: PushPermission;
   /** Captures without waiting for pending requests. */
   isLoading?: boolean;
 }
@@ -45,9 +48,12 @@ export function defineScreenshots(feature: string, screenshots: Screenshot[]): v
     new DevServer(serverProcess.url).reset({ demo: true, now: DEFAULT_NOW }),
   );
   for (const screenshot of screenshots) {
-    test(`${feature} ${screenshot.name}`, async ({ page, app, server }) => {
-      await showScreen(screenshot, { page, app, server });
-      await captureVariants(page, path.join(screenshotDirectory, feature), screenshot);
+    test.describe(() => {
+      test.use({ pushPermission: screenshot.pushPermission ?? 'granted' });
+      test(`${feature} ${screenshot.name}`, async ({ page, app, server }) => {
+        await showScreen(screenshot, { page, app, server });
+        await captureVariants(page, path.join(screenshotDirectory, feature), screenshot);
+      });
     });
   }
 }

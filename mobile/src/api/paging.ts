@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
 /** Options for `api.useInfiniteQuery` over a list of `{ items, nextCursor }` pages. */
 export const cursorPaging = {

@@ -1,4 +1,4 @@
-import type { SessionTokens } from '@/api/schema';
+import type { DevicePlatform, NotificationTarget, SessionTokens } from '@/api/schema';
 import type { Fetch } from '@/api/transport';
 
 export type Unsubscribe = () => void;
@@ -51,15 +51,14 @@ export interface Printing {
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface DeviceToken {
-  platform: 'ios' | 'android';
+  platform: DevicePlatform;
   pushId: string;
 }
 
 export interface PushMessage {
   title: string;
   body: string;
-  lessonId?: string;
-  courseId?: string;
+  target?: NotificationTarget;
 }
 
 export interface LocalReminder extends PushMessage {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { useSession } from '@/contexts/SessionContext';
 
 import { CourseTasks } from './CourseTasks';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
         </Stack.Protected>
       </Stack>
       {course && <CourseTasks key={course.id} />}
+      <NotificationHost />
     </>
   );
 }

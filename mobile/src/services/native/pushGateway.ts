@@ -8,9 +8,10 @@ const CHANNEL_ID = 'lessons';
 /** iOS drops scheduled notifications beyond this count. */
 const MAX_SCHEDULED_COUNT = 64;
 
-const payloadSchema = z.object({
-  lessonId: z.uuid().optional().catch(undefined),
-  courseId: z.uuid().optional().catch(undefined),
+const targetSchema = z.object({
+  courseId: z.guid(),
+  lessonId: z.guid(),
+  studentId: z.guid().optional(),
 });
 
 export function createExpoPushGateway(): PushGateway {
@@ -96,9 +97,9 @@ async function replaceReminders(reminders: LocalReminder[]): Promise<void> {
     .filter((reminder) => reminder.deliverAt.getTime() > Date.now())
     .sort((first, second) => first.deliverAt.getTime() - second.deliverAt.getTime())
     .slice(0, MAX_SCHEDULED_COUNT);
-  for (const { title, body, deliverAt, ...data } of earliestReminders) {
+  for (const { title, body, deliverAt, target } of earliestReminders) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data, sound: true },
+      content: { title, body, data: target, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: deliverAt,
@@ -108,8 +109,10 @@ async function replaceReminders(reminders: LocalReminder[]): Promise<void> {
   }
 }
 
+/** Android reports the status 'denied' before the first prompt, so `canAskAgain` decides. */
 function toPermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
-  return response.status;
+  if (response.status === 'granted') return 'granted';
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 /** A relay's custom fields arrive beside the content, in a place that depends on the platform. */
@@ -117,5 +120,9 @@ function toMessage({ request }: Notifications.Notification): PushMessage {
   const { content, trigger } = request;
   const pushTrigger = trigger && 'type' in trigger && trigger.type === 'push' ? trigger : undefined;
   const payload = { ...pushTrigger?.remoteMessage?.data, ...pushTrigger?.payload, ...content.data };
-  return { title: content.title ?? '', body: content.body ?? '', ...payloadSchema.parse(payload) };
+  return {
+    title: content.title ?? '',
+    body: content.body ?? '',
+    target: targetSchema.safeParse(payload).data,
+  };
 }
