@@ -751,6 +751,130 @@ paths:
                 $ref: "#/components/schemas/ExamDetail"
         default:
           $ref: "#/components/responses/Problem"
+  /groups:
+    get:
+      operationId: listGroups
+      summary: Lists the course's groups by name.
+      parameters:
+        - name: filter
+          in: query
+          description: The active groups when absent.
+          schema:
+            $ref: "#/components/schemas/GroupFilter"
+      responses:
+        "200":
+          description: The groups that match the filter.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createGroup
+      summary: Creates a group with its teachers, slots, lessons and first members.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupInput"
+      responses:
+        "201":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /group-previews:
+    post:
+      operationId: previewGroup
+      summary: Tells what creating a group, or updating the one with groupId, would do.
+      parameters:
+        - name: groupId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Uuid"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupInput"
+      responses:
+        "200":
+          description: The consequences. Nothing is saved.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /groups/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getGroup
+      summary: Returns a group with its members and this month's totals.
+      responses:
+        "200":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateGroup
+      summary: Saves a group, its teachers, slots and member changes in one transaction.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupInput"
+      responses:
+        "200":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /groups/{id}/archive:
+    post:
+      operationId: archiveGroup
+      summary: Ends the group's enrollments and removes its future lessons.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /groups/{id}/restore:
+    post:
+      operationId: restoreGroup
+      summary: Undoes archiveGroup. A deactivated teacher makes it a 409 `teacher_inactive`.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupDetail"
+        default:
+          $ref: "#/components/responses/Problem"
   /lessons/{id}/cancel:
     post:
       operationId: cancelLesson
@@ -1618,6 +1742,34 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TeacherDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teaching/groups:
+    get:
+      operationId: listTeachingGroups
+      summary: Lists the active groups that the caller teaches, by name.
+      responses:
+        "200":
+          description: The caller's groups.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeachingGroupList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teaching/groups/{id}:
+    get:
+      operationId: getTeachingGroup
+      summary: Returns a group that the caller teaches, with its roster.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The group.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeachingGroupDetail"
         default:
           $ref: "#/components/responses/Problem"
 components:
@@ -2921,6 +3073,303 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ExamRosterEntry"
+    GroupFilter:
+      type: string
+      enum:
+        - active
+        - noSchedule
+        - archived
+    GroupSlot:
+      type: object
+      required:
+        - weekday
+        - startTime
+        - durationMinutes
+      properties:
+        weekday:
+          type: integer
+          minimum: 1
+          maximum: 7
+          description: 1 is Monday.
+        startTime:
+          $ref: "#/components/schemas/LocalTime"
+        durationMinutes:
+          type: integer
+          minimum: 5
+          maximum: 720
+    GroupShare:
+      type: object
+      required:
+        - membershipId
+        - shareBasisPoints
+      properties:
+        membershipId:
+          $ref: "#/components/schemas/Uuid"
+        shareBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+    GroupJoining:
+      description: Students to enroll. Their first month is prorated when pricing is absent.
+      type: object
+      required:
+        - studentIds
+        - startDate
+      properties:
+        studentIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Uuid"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+    GroupLeaving:
+      description: Members whose last day is endDate. That month is prorated when pricing is absent.
+      type: object
+      required:
+        - studentIds
+        - endDate
+      properties:
+        studentIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Uuid"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+    GroupInput:
+      description: An update requires version. Without appliesFrom, a changed fee or shares apply from
+        this month unless one of its charges has a payment.
+      type: object
+      required:
+        - name
+        - subject
+        - monthlyFeeMinor
+        - teachers
+        - slots
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        subject:
+          type: string
+          maxLength: 120
+        monthlyFeeMinor:
+          $ref: "#/components/schemas/AmountMinor"
+        teachers:
+          type: array
+          minItems: 1
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/GroupShare"
+        slots:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/GroupSlot"
+        joining:
+          $ref: "#/components/schemas/GroupJoining"
+        leaving:
+          $ref: "#/components/schemas/GroupLeaving"
+        appliesFrom:
+          $ref: "#/components/schemas/ChangeTiming"
+        version:
+          $ref: "#/components/schemas/Version"
+    GroupBillingChange:
+      description: A change of fee or shares in a month that already has charges.
+      type: object
+      required:
+        - appliesFrom
+        - chargeCount
+        - hasPayments
+      properties:
+        appliesFrom:
+          $ref: "#/components/schemas/ChangeTiming"
+        chargeCount:
+          type: integer
+        hasPayments:
+          type: boolean
+    GroupPreview:
+      type: object
+      required:
+        - doubleBookings
+        - memberCharges
+      properties:
+        billingChange:
+          $ref: "#/components/schemas/GroupBillingChange"
+        doubleBookings:
+          description: Empty unless the teachers or slots change.
+          type: array
+          items:
+            $ref: "#/components/schemas/LessonDoubleBooking"
+        memberCharges:
+          description: The charge of each joining student's first month and each leaving student's last. A
+            month that has not begun has none.
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerCharge"
+    GroupTeacher:
+      type: object
+      required:
+        - membershipId
+        - displayName
+        - shareBasisPoints
+      properties:
+        membershipId:
+          $ref: "#/components/schemas/Uuid"
+        displayName:
+          type: string
+        shareBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+    GroupSummary:
+      type: object
+      required:
+        - id
+        - name
+        - subject
+        - monthlyFeeMinor
+        - teachers
+        - slots
+        - studentCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        name:
+          type: string
+        subject:
+          type: string
+        monthlyFeeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        teachers:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupTeacher"
+        slots:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupSlot"
+        studentCount:
+          type: integer
+    GroupList:
+      description: The counts do not depend on the filter.
+      type: object
+      required:
+        - items
+        - activeCount
+        - noScheduleCount
+        - archivedCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupSummary"
+        activeCount:
+          type: integer
+        noScheduleCount:
+          type: integer
+        archivedCount:
+          type: integer
+    GroupMember:
+      description: A student whose enrollment has not ended. balanceMinor covers all their groups.
+      type: object
+      required:
+        - student
+        - startDate
+        - discountBasisPoints
+        - isFrozen
+        - balanceMinor
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        isFrozen:
+          type: boolean
+          description: This month is frozen.
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    GroupSyllabusProgress:
+      type: object
+      required:
+        - topicCount
+        - coveredCount
+      properties:
+        topicCount:
+          type: integer
+        coveredCount:
+          type: integer
+    GroupMonthTotals:
+      type: object
+      required:
+        - month
+        - chargedMinor
+        - collectedMinor
+        - unpaidMinor
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        chargedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        collectedMinor:
+          type: integer
+          format: int64
+          description: The group's split entries dated in the month, whichever month they settle.
+        unpaidMinor:
+          type: integer
+          format: int64
+          description: The group's unpaid charges of all months.
+    GroupDetail:
+      type: object
+      required:
+        - id
+        - name
+        - subject
+        - monthlyFeeMinor
+        - isActive
+        - teachers
+        - slots
+        - members
+        - totals
+        - syllabus
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        name:
+          type: string
+        subject:
+          type: string
+        monthlyFeeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        isActive:
+          type: boolean
+        teachers:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupTeacher"
+        slots:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupSlot"
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupMember"
+        totals:
+          $ref: "#/components/schemas/GroupMonthTotals"
+        syllabus:
+          $ref: "#/components/schemas/GroupSyllabusProgress"
+        version:
+          $ref: "#/components/schemas/Version"
     LedgerVersion:
       description: The version of a student's ledger that a preview was computed from. A save that sends a
         stale one gets a 409 `ledger_changed`.
@@ -4522,3 +4971,80 @@ components:
           $ref: "#/components/schemas/BasisPoints"
         rateMinor:
           $ref: "#/components/schemas/AmountMinor"
+    TeachingGroup:
+      description: A group as its teachers see it, without fee or shares.
+      type: object
+      required:
+        - id
+        - name
+        - subject
+        - teacherNames
+        - slots
+        - studentCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        name:
+          type: string
+        subject:
+          type: string
+        teacherNames:
+          type: array
+          items:
+            type: string
+        slots:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupSlot"
+        studentCount:
+          type: integer
+    TeachingGroupList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeachingGroup"
+    TeachingGroupResults:
+      description: Over the group's done lessons. A figure is absent while nothing is recorded.
+      type: object
+      properties:
+        attendanceBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        gradeAverage:
+          type: integer
+          description: Rounded to a whole grade.
+    TeachingGroupStudent:
+      type: object
+      required:
+        - student
+        - isFrozen
+        - results
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        isFrozen:
+          type: boolean
+        results:
+          $ref: "#/components/schemas/TeachingGroupResults"
+    TeachingGroupDetail:
+      description: results covers the students of the roster.
+      type: object
+      required:
+        - group
+        - roster
+        - results
+        - syllabus
+      properties:
+        group:
+          $ref: "#/components/schemas/TeachingGroup"
+        roster:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeachingGroupStudent"
+        results:
+          $ref: "#/components/schemas/TeachingGroupResults"
+        syllabus:
+          $ref: "#/components/schemas/GroupSyllabusProgress"

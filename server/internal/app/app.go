@@ -17,6 +17,7 @@ import (
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
+	"classtally/server/internal/group"
 	"classtally/server/internal/httpapi"
 	"classtally/server/internal/job"
 	"classtally/server/internal/lesson"
@@ -65,6 +66,7 @@ func New(dependencies Dependencies) (*App, error) {
 		Courses:   course.NewService(db, clock),
 		Dashboard: dashboard.NewService(db, clock),
 		Teachers:  teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
+		Groups:    group.NewService(db, clock),
 		Salaries:  salary.NewService(db, clock),
 		Lessons:   lesson.NewService(db, clock),
 		Exams:     exam.NewService(db, clock),

@@ -16,6 +16,7 @@ import (
 	"classtally/server/internal/database"
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
+	"classtally/server/internal/group"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
@@ -38,6 +39,7 @@ type Server struct {
 	Courses   *course.Service
 	Dashboard *dashboard.Service
 	Teachers  *teacher.Service
+	Groups    *group.Service
 	Salaries  *salary.Service
 	Lessons   *lesson.Service
 	Exams     *exam.Service

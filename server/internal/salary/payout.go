@@ -1,10 +1,7 @@
 package salary
 
 import (
-	"bytes"
 	"context"
-	"crypto/sha256"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"strings"
@@ -18,6 +15,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/idempotency"
 	"classtally/server/internal/money"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
@@ -51,22 +49,20 @@ func (s *Service) RecordPayout(ctx context.Context, input api.SalaryPayoutInput)
 func findOrCreatePayout(
 	ctx context.Context, queries *store.Queries, admin access.Member, now time.Time, input api.SalaryPayoutInput,
 ) (uuid.UUID, error) {
-	encoded, err := json.Marshal(input)
+	requestHash, err := idempotency.HashRequest(input)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	requestHash := sha256.Sum256(encoded)
 	existing, err := queries.GetSalaryPayoutByClientID(ctx, store.GetSalaryPayoutByClientIDParams{
 		CourseID: admin.Course.ID, ClientID: input.ClientID,
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
-		return createPayout(ctx, queries, admin, now, input, requestHash[:])
+		return createPayout(ctx, queries, admin, now, input, requestHash)
 	}
-	if err == nil && !bytes.Equal(existing.RequestHash, requestHash[:]) {
-		return uuid.Nil, problem.Conflict("client_id_reused", "A different payout was already saved from this form",
-			fmt.Sprintf("clientId %s was used with another body", input.ClientID))
+	if err != nil {
+		return uuid.Nil, err
 	}
-	return existing.ID, err
+	return existing.ID, idempotency.CheckRepeat(input.ClientID, existing.RequestHash, requestHash)
 }
 
 func createPayout(
