@@ -11,6 +11,8 @@ interface AvatarProps {
   size?: number;
   /** Defaults to a tone derived from `name`, so a person has one colour on every screen. */
   tone?: Tone;
+  /** A circle stands for a person, and a tile for a group. */
+  shape?: 'circle' | 'tile';
 }
 
 function getNameTone(name: string): Tone {
@@ -18,13 +20,18 @@ function getNameTone(name: string): Tone {
   return getSeriesTone(checksum);
 }
 
-export function Avatar({ name, size = 40, tone = getNameTone(name) }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  size = 40,
+  tone = getNameTone(name),
+  shape = 'circle',
+}: AvatarProps): ReactElement {
   return (
     <TintedView
       tone={tone}
       aria-hidden
-      className="items-center justify-center rounded-full"
-      style={{ width: size, height: size }}
+      className="items-center justify-center"
+      style={{ width: size, height: size, borderRadius: size * (shape === 'tile' ? 0.32 : 0.5) }}
     >
       <Text
         variant="strong"

@@ -73,6 +73,7 @@ export * from './overlays/ActionSheet';
 export * from './overlays/ConfirmProvider';
 export * from './overlays/ListSheet';
 export * from './overlays/OptionSheet';
+export * from './overlays/ReferencePicker';
 export * from './overlays/Sheet';
 export * from './overlays/ToastProvider';
 export * from './overlays/useDisclosure';

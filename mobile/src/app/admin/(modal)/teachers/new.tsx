@@ -1,0 +1,1 @@
+export { InviteTeacherScreen as default } from '@/components/teachers/InviteTeacherScreen';

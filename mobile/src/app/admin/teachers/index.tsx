@@ -1,0 +1,1 @@
+export { TeacherListScreen as default } from '@/components/teachers/TeacherListScreen';

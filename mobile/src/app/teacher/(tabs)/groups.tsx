@@ -1,0 +1,1 @@
+export { TeachingGroupListScreen as default } from '@/components/groups/TeachingGroupListScreen';

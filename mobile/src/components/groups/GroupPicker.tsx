@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState, type PickerProps, ReferencePicker } from '@/components/ui';
+import { useGroupOptions } from '@/hooks/useGroups';
+
+/** Offers an admin every active group, and a teacher their own. */
+export function GroupPicker({ title = 'Choose a group', ...props }: PickerProps): ReactElement {
+  return (
+    <ReferencePicker
+      {...props}
+      title={title}
+      query={useGroupOptions({ enabled: props.isOpen })}
+      empty={<EmptyState icon="albums" title="No groups to choose from" />}
+    />
+  );
+}

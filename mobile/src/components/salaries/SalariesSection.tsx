@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { SalaryList } from '@/api/schema';
+import {
+  Banner,
+  CardList,
+  EmptyState,
+  MonthNavigator,
+  Skeleton,
+  SkeletonCard,
+  StatRow,
+} from '@/components/ui';
+import { useCurrentMonth } from '@/hooks/useClock';
+import { useMoney } from '@/hooks/useMoney';
+import { useSalaries } from '@/hooks/useSalaries';
+import { formatCount } from '@/utils/text';
+
+import { SalaryCard } from './SalaryCard';
+
+interface SalariesSectionProps {
+  month: string;
+  onMonthChange: (month: string) => void;
+}
+
+export function SalariesSection({ month, onMonthChange }: SalariesSectionProps): ReactElement {
+  const currentMonth = useCurrentMonth();
+  const query = useSalaries(month);
+
+  return (
+    <CardList
+      query={query}
+      items={query.data?.items}
+      keyExtractor={(salary) => salary.teacher.id}
+      renderItem={(salary) => <SalaryCard salary={salary} />}
+      isCarded={false}
+      header={
+        <>
+          <MonthNavigator month={month} onChange={onMonthChange} maxMonth={currentMonth} />
+          {query.data && query.data.items.length > 0 && <SalaryTotals list={query.data} />}
+        </>
+      }
+      skeleton={
+        <>
+          <Skeleton className="h-12" />
+          <SkeletonCard />
+          <SkeletonCard />
+          <SkeletonCard />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="wallet"
+          title="No salaries yet"
+          message="Invite a teacher with a percentage or a rate per lesson. Their salary adds up here."
+          action={{
+            label: 'Invite a teacher',
+            icon: 'add',
+            onPress: () => router.push('/admin/teachers/new'),
+          }}
+        />
+      }
+    />
+  );
+}
+
+function SalaryTotals({ list }: { list: SalaryList }): ReactElement {
+  const { formatMoney } = useMoney();
+  const { amountMinor, teacherCount } = list.outstanding;
+  return (
+    <>
+      <StatRow
+        items={[
+          { label: 'Earned', value: formatMoney(list.earnedMinor) },
+          { label: 'Paid out', value: formatMoney(list.paidMinor), color: 'success' },
+          { label: 'To pay', value: formatMoney(list.remainingMinor), color: 'warning' },
+        ]}
+      />
+      {amountMinor > 0 && amountMinor !== list.remainingMinor && (
+        <Banner
+          icon="wallet"
+          message={`All months: ${formatMoney(amountMinor)} to ${formatCount(teacherCount, 'teacher')}`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Salary } from '@/api/schema';
+import { Avatar, Card, ProgressBar, Text, TextButton, Touchable } from '@/components/ui';
+import { useMoney } from '@/hooks/useMoney';
+import {
+  describeLoweredPayout,
+  describePayoutProgress,
+  describeSalaryBasis,
+  getPaidFraction,
+} from '@/utils/salaries';
+import { joinDetails } from '@/utils/text';
+
+import { SalaryStatusBadge } from './SalaryStatusBadge';
+
+export function SalaryCard({ salary }: { salary: Salary }): ReactElement {
+  const { formatMoney, currency } = useMoney();
+  const { teacher, month, remainingMinor, runningTotalMinor } = salary;
+  const runningTotalNote =
+    runningTotalMinor < 0
+      ? `All months: overpaid by ${formatMoney(-runningTotalMinor)}`
+      : `All months: ${formatMoney(runningTotalMinor)} to pay`;
+
+  return (
+    <Card>
+      <Touchable
+        accessibilityHint="Opens the breakdown"
+        className="gap-3"
+        onPress={() => router.push(`/admin/salaries/${teacher.id}?month=${month}`)}
+      >
+        <View className="flex-row items-center gap-3">
+          <Avatar name={teacher.name} />
+          <View className="flex-1">
+            <Text variant="label" numberOfLines={2}>
+              {teacher.name}
+            </Text>
+            <Text variant="caption">
+              {joinDetails(
+                !salary.isActive && 'Deactivated',
+                describeSalaryBasis(salary.terms, salary, currency),
+              )}
+            </Text>
+          </View>
+          <Text variant="section">{formatMoney(salary.earnedMinor)}</Text>
+        </View>
+        <ProgressBar fraction={getPaidFraction(salary)} label="Paid out" />
+      </Touchable>
+      <View className="min-h-6 flex-row items-center gap-3">
+        <Text variant="caption" className="flex-1">
+          {describePayoutProgress(salary, currency)}
+        </Text>
+        <SalaryStatusBadge salary={salary} />
+        {remainingMinor > 0 && (
+          <TextButton
+            label="Record payout"
+            accessibilityLabel={`Record payout for ${teacher.name}`}
+            onPress={() => router.push(`/admin/salaries/${teacher.id}/payout?month=${month}`)}
+          />
+        )}
+      </View>
+      {runningTotalMinor !== remainingMinor && (
+        <Text variant="caption" color="warning" className="-mt-2">
+          {describeLoweredPayout(salary, currency) ?? runningTotalNote}
+        </Text>
+      )}
+    </Card>
+  );
+}
