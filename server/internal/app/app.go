@@ -24,6 +24,7 @@ import (
 	"classtally/server/internal/mail"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
+	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
 	"classtally/server/internal/syllabus"
 	"classtally/server/internal/teacher"
@@ -64,6 +65,7 @@ func New(dependencies Dependencies) (*App, error) {
 		Auth:      authService,
 		Billing:   billing.NewService(db, clock),
 		Courses:   course.NewService(db, clock),
+		Reports:   report.NewService(db, clock),
 		Dashboard: dashboard.NewService(db, clock),
 		Teachers:  teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
 		Groups:    group.NewService(db, clock),

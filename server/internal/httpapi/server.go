@@ -20,6 +20,7 @@ import (
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
+	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
 	"classtally/server/internal/syllabus"
 	"classtally/server/internal/teacher"
@@ -37,6 +38,7 @@ type Server struct {
 	Auth      *auth.Service
 	Billing   *billing.Service
 	Courses   *course.Service
+	Reports   *report.Service
 	Dashboard *dashboard.Service
 	Teachers  *teacher.Service
 	Groups    *group.Service

@@ -110,18 +110,22 @@ func loadSalary(
 	return requested.toSalary(member.Active, runningTotalMinor), openMonths, nil
 }
 
-// listGroupTotals rounds the cumulative amount and not each group's, so that the groups add up to
-// the salary, which is rounded once.
 func listGroupTotals(ctx context.Context, queries *store.Queries, courseID uuid.UUID, salary api.Salary) ([]api.SalaryGroupTotal, error) {
 	rows, err := queries.ListSalaryGroupTotals(ctx, store.ListSalaryGroupTotalsParams{
 		CourseID: courseID, MembershipID: salary.Teacher.ID, FirstDate: salary.Month.FirstDay(), LastDate: salary.Month.LastDay(),
 	})
+	return toGroupTotals(rows, salary.Terms), err
+}
+
+// toGroupTotals rounds the cumulative amount and not each group's, so that the groups add up to
+// the salary, which is rounded once.
+func toGroupTotals(rows []store.ListSalaryGroupTotalsRow, terms api.SalaryTerms) []api.SalaryGroupTotal {
 	totals := make([]api.SalaryGroupTotal, len(rows))
 	var cumulative api.SalaryGroupTotal
 	for index, row := range rows {
 		cumulative.CollectedMinor += row.CollectedMinor
 		cumulative.LessonCount += row.LessonCount
-		earnedMinor := ComputeEarnedMinor(salary.Terms, cumulative.CollectedMinor, cumulative.LessonCount) - cumulative.EarnedMinor
+		earnedMinor := ComputeEarnedMinor(terms, cumulative.CollectedMinor, cumulative.LessonCount) - cumulative.EarnedMinor
 		cumulative.EarnedMinor += earnedMinor
 
 		totals[index] = api.SalaryGroupTotal{LessonCount: row.LessonCount, CollectedMinor: row.CollectedMinor, EarnedMinor: earnedMinor}
@@ -129,7 +133,7 @@ func listGroupTotals(ctx context.Context, queries *store.Queries, courseID uuid.
 			totals[index].Group = &api.NamedReference{ID: *row.GroupID, Name: *row.GroupName}
 		}
 	}
-	return totals, err
+	return totals
 }
 
 func listLessons(

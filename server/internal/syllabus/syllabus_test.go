@@ -44,13 +44,8 @@ func (f fixture) getTitles() []string {
 	return titles
 }
 
-// coverTopic adds a lesson on 22 February that is done and names topicID.
 func (f fixture) coverTopic(topicID uuid.UUID) {
-	f.course.Exec(`
-		INSERT INTO lessons (course_id, group_id, teacher_membership_id, topic_id, state, lesson_date, start_minute,
-			duration_minutes, scheduled_start, started_at, finished_at, finish_received_at)
-		VALUES ($1, $2, $3, $4, 'done', '2027-02-22', 600, 60, $5, $5, $5, $5)`,
-		f.course.ID, f.groupID, f.teacher.ID, topicID, "2027-02-22T10:00:00Z")
+	f.course.CreateDoneLesson(apitest.DoneLessonFixture{GroupID: f.groupID, Date: "2027-02-22", TopicID: &topicID})
 }
 
 func TestAddTopicsAppendsInOrder(t *testing.T) {

@@ -8,6 +8,8 @@ import (
 
 // Document is a report, a statement or a payslip.
 type Document struct {
+	// Name is the name of the file, without its extension.
+	Name       string
 	CourseName string
 	Title      string
 	// Scope names the period and each filter, such as "March 2027" and "All groups".

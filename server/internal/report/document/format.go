@@ -4,22 +4,22 @@ import (
 	"strconv"
 
 	"github.com/bojanz/currency"
+
+	"classtally/server/internal/money"
 )
 
 // Formatter writes values as text.
 type Formatter struct {
-	currency Currency
-	amounts  *currency.Formatter
+	currencyCode string
+	amounts      *currency.Formatter
 }
 
 // NewFormatter returns a Formatter whose amounts follow the BCP 47 tag locale and always have
 // every decimal of the currency. An unknown or empty locale means English.
 func NewFormatter(amountCurrency Currency, locale string) Formatter {
 	amounts := currency.NewFormatter(currency.NewLocale(locale))
-	amounts.MinDigits = uint8(amountCurrency.MinorUnitDigits)
-	amounts.MaxDigits = amounts.MinDigits
 	amounts.SymbolMap[amountCurrency.Code] = amountCurrency.Symbol
-	return Formatter{currency: amountCurrency, amounts: amounts}
+	return Formatter{currencyCode: amountCurrency.Code, amounts: amounts}
 }
 
 // Format returns the text of value.
@@ -33,7 +33,8 @@ func (f Formatter) Format(value Value) string {
 		// Rates are shown in whole percents, as on the screens.
 		return strconv.FormatInt((value.Number+50)/100, 10) + "%"
 	case KindScore:
-		return FormatHundredths(value.Number)
+		// The shortest form of the nearest float64 is the decimal itself, without trailing zeros.
+		return strconv.FormatFloat(float64(value.Number)/100, 'f', -1, 64)
 	case KindDate:
 		return value.Date.Format(DateLayout)
 	case KindMonth:
@@ -45,11 +46,10 @@ func (f Formatter) Format(value Value) string {
 
 // FormatAmount returns amountMinor with the currency's symbol.
 func (f Formatter) FormatAmount(amountMinor int64) string {
-	decimal := FormatDecimal(amountMinor, f.currency.MinorUnitDigits)
-	amount, err := currency.NewAmount(decimal, f.currency.Code)
+	amount, err := currency.NewAmountFromInt64(amountMinor, f.currencyCode)
 	if err != nil {
-		// The code has been withdrawn from ISO 4217 since the course chose it.
-		return decimal + " " + f.currency.Code
+		// The code has been withdrawn from ISO 4217, which package money has a form for.
+		return money.Format(amountMinor, f.currencyCode)
 	}
 	return f.amounts.Format(amount)
 }

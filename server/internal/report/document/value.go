@@ -1,9 +1,6 @@
 package document
 
 import (
-	"strconv"
-	"strings"
-
 	"classtally/server/internal/calendar"
 )
 
@@ -82,23 +79,4 @@ func Month(month calendar.Month) Value { return Value{Kind: KindMonth, Date: mon
 func (v Value) WithTone(tone Tone) Value {
 	v.Tone = tone
 	return v
-}
-
-// FormatDecimal returns number / 10^fractionDigits with exactly fractionDigits decimals.
-func FormatDecimal(number int64, fractionDigits int) string {
-	digits, isNegative := strings.CutPrefix(strconv.FormatInt(number, 10), "-")
-	if fractionDigits > 0 {
-		digits = strings.Repeat("0", max(0, fractionDigits+1-len(digits))) + digits
-		pointIndex := len(digits) - fractionDigits
-		digits = digits[:pointIndex] + "." + digits[pointIndex:]
-	}
-	if isNegative {
-		return "-" + digits
-	}
-	return digits
-}
-
-// FormatHundredths returns hundredths / 100 without trailing zeros: 3450 is "34.5".
-func FormatHundredths(hundredths int64) string {
-	return strings.TrimSuffix(strings.TrimRight(FormatDecimal(hundredths, 2), "0"), ".")
 }
