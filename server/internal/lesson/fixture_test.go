@@ -64,13 +64,13 @@ func (f *fixture) createTaughtGroup(name string, teacher *apitest.Member, weekda
 
 func (f *fixture) enrollNewStudent(name string) uuid.UUID {
 	studentID := f.CreateStudent(name)
-	f.enrollStudent(studentID, f.groupID, today)
+	f.Enroll(studentID, f.groupID, today)
 	return studentID
 }
 
-func (f *fixture) enrollStudent(studentID, groupID uuid.UUID, startDate string) {
-	f.Exec(`INSERT INTO enrollments (course_id, student_id, group_id, start_date, first_billing_month, created_at) VALUES ($1, $2, $3, $4, $5, $6)`,
-		f.ID, studentID, groupID, startDate, today, f.Clock.Now())
+func (f *fixture) getEnrollmentPath(studentID uuid.UUID, suffix string) string {
+	enrollmentID := apitest.QueryValue[uuid.UUID](f.Server, `SELECT id FROM enrollments WHERE student_id = $1`, studentID)
+	return "/enrollments/" + enrollmentID.String() + suffix
 }
 
 func (f *fixture) createTopic(groupID uuid.UUID, title string) uuid.UUID {

@@ -24,8 +24,7 @@ func TestRosterLeavesOutAFrozenStudent(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 
-	f.Exec(`INSERT INTO frozen_months (course_id, enrollment_id, month, created_at)
-		SELECT course_id, id, $2, created_at FROM enrollments WHERE student_id = $1`, f.adamID, today)
+	f.FreezeMonth(f.adamID, "2027-03")
 
 	assert.Equal(t, []string{"Bella"}, listNames(f.getLesson().Roster))
 }
@@ -40,8 +39,7 @@ func TestStudentWhoChangesGroupKeepsTheirHistory(t *testing.T) {
 		return listNames(apitest.Decode[api.LessonWithTopics](f.Admin.Get("/lessons/" + summary.ID.String())).Lesson.Roster)
 	}
 
-	f.Exec(`UPDATE enrollments SET end_date = $2 WHERE student_id = $1`, f.adamID, today)
-	f.enrollStudent(f.adamID, physicsID, "2027-03-02")
+	f.Admin.Post(f.getEnrollmentPath(f.adamID, "/transfer"), apitest.JSON{"groupId": physicsID, "startDate": "2027-03-02"}).RequireSuccess()
 
 	assert.Equal(t, api.LessonStudent{ID: f.adamID, Name: "Adam", Status: new(late), Score: new(75)}, f.getAdam())
 	assert.Equal(t, []string{"Bella"}, listRoster(f.findLesson(f.groupID, nextMonday)))

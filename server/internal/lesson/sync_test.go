@@ -191,7 +191,7 @@ func TestRejectedItemDoesNotStopTheOthers(t *testing.T) {
 func TestRosterChangeRejectsNoItem(t *testing.T) {
 	t.Parallel()
 	f := createStartedFixture(t)
-	f.Exec(`UPDATE enrollments SET start_date = $1 WHERE student_id = $2`, nextMonday, f.adamID)
+	f.FreezeMonth(f.adamID, "2027-03")
 	require.Equal(t, []string{"Bella"}, listNames(f.getLesson().Roster))
 
 	f.syncItems(f.teacher, f.createStatusItem(f.adamID, present))
