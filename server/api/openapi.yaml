@@ -893,6 +893,51 @@ paths:
                 $ref: "#/components/schemas/GroupDetail"
         default:
           $ref: "#/components/responses/Problem"
+  /imports/preview:
+    post:
+      operationId: previewImport
+      summary: Reads a file of students and returns what importing it would do. Nothing is stored.
+      description: A file that cannot be read, or is past a limit, is a 4xx whose title says what to do.
+      requestBody:
+        $ref: "#/components/requestBodies/ImportUpload"
+      responses:
+        "200":
+          description: The preview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports:
+    post:
+      operationId: importStudents
+      summary: Adds the file's new students in one transaction. Repeating it adds nothing.
+      requestBody:
+        $ref: "#/components/requestBodies/ImportUpload"
+      responses:
+        "200":
+          description: What was added.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportTotals"
+        default:
+          $ref: "#/components/responses/Problem"
+  /imports/template:
+    get:
+      operationId: getImportTemplate
+      summary: Returns a workbook with the columns of an import and the course's groups.
+      responses:
+        "200":
+          description: The workbook.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
   /lessons/{id}/cancel:
     post:
       operationId: cancelLesson
@@ -1600,6 +1645,154 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SalaryPayout"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/statement:
+    get:
+      operationId: getStatement
+      summary: Returns everything that explains a student's balance.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The statement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Statement"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students:
+    get:
+      operationId: searchStudents
+      summary: Lists students by name.
+      parameters:
+        - name: query
+          in: query
+          description: Words of the name, without regard to case or accents, or digits of a phone.
+          schema:
+            type: string
+            maxLength: 120
+        - name: filter
+          in: query
+          schema:
+            $ref: "#/components/schemas/StudentFilter"
+        - name: groupId
+          in: query
+          description: Keeps the group's current and future members.
+          schema:
+            $ref: "#/components/schemas/Uuid"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of students.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createStudent
+      summary: Adds a student, with their groups and frozen months, in one transaction.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StudentInput"
+      responses:
+        "201":
+          description: The student.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/preview:
+    post:
+      operationId: previewStudent
+      summary: Returns what saving a student would do to their ledger, and saves nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StudentPreviewInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}:
+    get:
+      operationId: getStudent
+      summary: Returns a student with their balance, attendance and enrollments.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The student.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateStudent
+      summary: Replaces a student's details and applies the listed changes, in one transaction.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StudentUpdateInput"
+      responses:
+        "200":
+          description: The student.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/archive:
+    post:
+      operationId: archiveStudent
+      summary: Archives a student and ends their enrollments. Debt stays visible and payable.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StudentArchiveInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/restore:
+    post:
+      operationId: restoreStudent
+      summary: Undoes the archiving of a student.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StudentArchiveInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/LedgerEffect"
         default:
           $ref: "#/components/responses/Problem"
   /groups/{id}/syllabus:
@@ -3463,6 +3656,278 @@ components:
           $ref: "#/components/schemas/GroupSyllabusProgress"
         version:
           $ref: "#/components/schemas/Version"
+    ImportField:
+      type: string
+      enum:
+        - ignored
+        - fullName
+        - firstName
+        - lastName
+        - phone
+        - parentName
+        - parentPhone
+        - group
+        - discount
+        - openingBalance
+    ImportGroupChoice:
+      description: Without groupId, the rows with this name are imported without a group.
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          maxLength: 1000
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+    ImportOptions:
+      description: The admin's decisions. The sheet, header row and fields are guessed when absent.
+      type: object
+      properties:
+        sheetName:
+          type: string
+          maxLength: 100
+          x-go-type-skip-optional-pointer: true
+        headerRowNumber:
+          type: integer
+          minimum: 0
+          maximum: 1048576
+          description: 0 for a file without a header.
+        fields:
+          x-go-type-skip-optional-pointer: true
+          description: The field of each column, from the first.
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/ImportField"
+        isDebtNegative:
+          x-go-type-skip-optional-pointer: true
+          type: boolean
+          description: The file writes debts with a minus sign.
+        groupChoices:
+          x-go-type-skip-optional-pointer: true
+          type: array
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/ImportGroupChoice"
+        distinctRowNumbers:
+          x-go-type-skip-optional-pointer: true
+          description: The likely duplicates that are other people.
+          type: array
+          maxItems: 10000
+          items:
+            type: integer
+            minimum: 1
+            maximum: 10000000
+        balanceIncludesCurrentMonth:
+          type: boolean
+          description: When true, billing starts next month. Importing requires it once a new student has a
+            group.
+        skipInvalidRows:
+          x-go-type-skip-optional-pointer: true
+          type: boolean
+          description: Without it, a file with a row in error is a 422 `import_has_errors`.
+    ImportColumn:
+      type: object
+      required:
+        - header
+        - samples
+        - field
+      properties:
+        header:
+          type: string
+        samples:
+          type: array
+          items:
+            type: string
+        field:
+          $ref: "#/components/schemas/ImportField"
+    ImportHeadRow:
+      type: object
+      required:
+        - rowNumber
+        - text
+      properties:
+        rowNumber:
+          type: integer
+        text:
+          type: string
+    ImportGroupMatch:
+      description: A resolved name without groups is one that the admin left out.
+      type: object
+      required:
+        - name
+        - rowCount
+        - groups
+        - isResolved
+      properties:
+        name:
+          type: string
+        rowCount:
+          type: integer
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamedReference"
+        isResolved:
+          type: boolean
+    ImportStudent:
+      type: object
+      required:
+        - rowNumbers
+        - fullName
+        - phone
+        - parentPhone
+        - groupNames
+        - discountBasisPoints
+        - openingBalanceMinor
+      properties:
+        rowNumbers:
+          type: array
+          items:
+            type: integer
+        fullName:
+          type: string
+        phone:
+          type: string
+        parentPhone:
+          type: string
+        groupNames:
+          type: array
+          items:
+            type: string
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        openingBalanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    ImportDuplicate:
+      description: Unless isDistinct, the row is merged with an earlier row when isInFile, and is
+        otherwise left out.
+      type: object
+      required:
+        - rowNumber
+        - fullName
+        - reason
+        - isInFile
+        - isDistinct
+      properties:
+        rowNumber:
+          type: integer
+        fullName:
+          type: string
+        reason:
+          type: string
+        isInFile:
+          type: boolean
+        isDistinct:
+          type: boolean
+    ImportInvalidRow:
+      type: object
+      required:
+        - rowNumber
+        - fullName
+        - messages
+      properties:
+        rowNumber:
+          type: integer
+        fullName:
+          type: string
+        messages:
+          type: array
+          items:
+            type: string
+    ImportSkippedRow:
+      type: object
+      required:
+        - rowNumber
+        - text
+        - reason
+      properties:
+        rowNumber:
+          type: integer
+        text:
+          type: string
+        reason:
+          type: string
+    ImportTotals:
+      description: The new students. The opening totals add up their net balances, and monthlyFeesMinor is
+        what their groups charge them for a month.
+      type: object
+      required:
+        - studentCount
+        - enrollmentCount
+        - openingDebtMinor
+        - openingCreditMinor
+        - monthlyFeesMinor
+      properties:
+        studentCount:
+          type: integer
+        enrollmentCount:
+          type: integer
+        openingDebtMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        openingCreditMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        monthlyFeesMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    ImportPreview:
+      description: Until a column holds the name, the lists of rows and groups are empty.
+      type: object
+      required:
+        - sheetNames
+        - sheetName
+        - headRows
+        - headerRowNumber
+        - columns
+        - hasNameColumn
+        - groupMatches
+        - students
+        - duplicates
+        - invalidRows
+        - skippedRows
+        - totals
+      properties:
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheetName:
+          type: string
+        headRows:
+          description: The first rows, any of which may be chosen as the header.
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportHeadRow"
+        headerRowNumber:
+          type: integer
+        columns:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportColumn"
+        hasNameColumn:
+          type: boolean
+        groupMatches:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportGroupMatch"
+        students:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportStudent"
+        duplicates:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportDuplicate"
+        invalidRows:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportInvalidRow"
+        skippedRows:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportSkippedRow"
+        totals:
+          $ref: "#/components/schemas/ImportTotals"
     LedgerVersion:
       description: The version of a student's ledger that a preview was computed from. A save that sends a
         stale one gets a 409 `ledger_changed`.
@@ -4982,6 +5447,379 @@ components:
         voidReason:
           type: string
           description: Present once the payout is void.
+    Statement:
+      description: balanceMinor = chargedMinor - paidMinor + refundedMinor.
+      type: object
+      required:
+        - student
+        - balanceMinor
+        - chargedMinor
+        - paidMinor
+        - refundedMinor
+        - entries
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        chargedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refundedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        entries:
+          description: Newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/StatementEntry"
+    StatementEntryKind:
+      description: A freeze is a frozen month that was never charged. Freezing a charged month is an adjustment.
+      type: string
+      enum:
+        - charge
+        - adjustment
+        - payment
+        - openingCredit
+        - refund
+        - freeze
+    StatementAdjustment:
+      type: object
+      required:
+        - kind
+        - amountBeforeMinor
+        - amountAfterMinor
+      properties:
+        kind:
+          $ref: "#/components/schemas/ChargeAdjustmentKind"
+        amountBeforeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        amountAfterMinor:
+          $ref: "#/components/schemas/TotalMinor"
+    StatementEntry:
+      description: amountMinor is what the entry adds to the balance, or would add if it were not voided,
+        and balanceMinor is the balance after it. recordId is the charge, payment or refund that the
+        entry is about. A breakdown explains the charge's amount after the entry.
+      type: object
+      required:
+        - id
+        - kind
+        - date
+        - title
+        - amountMinor
+        - balanceMinor
+        - isVoided
+      properties:
+        id:
+          type: string
+          description: Unique within the statement.
+        kind:
+          $ref: "#/components/schemas/StatementEntryKind"
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        title:
+          type: string
+          description: The group of a monthly charge, the description of another charge, or the groups of a
+            freeze. Empty for a payment or refund.
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        isVoided:
+          type: boolean
+        recordId:
+          $ref: "#/components/schemas/Uuid"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        chargeKind:
+          $ref: "#/components/schemas/ChargeKind"
+        breakdown:
+          $ref: "#/components/schemas/ChargeBreakdown"
+        adjustment:
+          $ref: "#/components/schemas/StatementAdjustment"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        receiptNumber:
+          type: integer
+          format: int64
+        note:
+          type: string
+          description: The reason for a void or an adjustment, or else the record's note.
+    StudentFilter:
+      description: active when absent. debt and all include archived students.
+      type: string
+      enum:
+        - active
+        - debt
+        - archived
+        - all
+    StudentSummary:
+      type: object
+      required:
+        - id
+        - fullName
+        - phone
+        - discountBasisPoints
+        - groupNames
+        - balanceMinor
+        - isActive
+        - isFrozen
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        fullName:
+          type: string
+        phone:
+          type: string
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        groupNames:
+          type: array
+          items:
+            type: string
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        isActive:
+          type: boolean
+        isFrozen:
+          type: boolean
+          description: The current month is frozen in every group.
+    StudentCounts:
+      description: The students who match query and groupId, under each filter.
+      type: object
+      required:
+        - activeCount
+        - debtCount
+        - archivedCount
+      properties:
+        activeCount:
+          type: integer
+        debtCount:
+          type: integer
+        archivedCount:
+          type: integer
+    StudentPage:
+      description: Only the first page has counts.
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StudentSummary"
+        nextCursor:
+          type: string
+        counts:
+          $ref: "#/components/schemas/StudentCounts"
+    StudentEnrollmentStatus:
+      description: A cancelled enrollment was withdrawn before its first day.
+      type: string
+      enum:
+        - upcoming
+        - current
+        - ended
+        - cancelled
+    StudentEnrollment:
+      type: object
+      required:
+        - id
+        - group
+        - status
+        - startDate
+        - firstBillingMonth
+        - startPricing
+        - endPricing
+        - monthlyChargeMinor
+        - frozenMonths
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        status:
+          $ref: "#/components/schemas/StudentEnrollmentStatus"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
+        startPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        endPricing:
+          $ref: "#/components/schemas/MonthPricing"
+        monthlyChargeMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        frozenMonths:
+          type: array
+          items:
+            $ref: "#/components/schemas/YearMonth"
+    StudentDetail:
+      description: attendanceBasisPoints is absent until a done lesson has marked the student.
+      type: object
+      required:
+        - id
+        - fullName
+        - phone
+        - parentName
+        - parentPhone
+        - discountBasisPoints
+        - isActive
+        - version
+        - balanceMinor
+        - unpaidMonths
+        - enrollments
+        - currentMonthCharges
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        fullName:
+          type: string
+        phone:
+          type: string
+        parentName:
+          type: string
+        parentPhone:
+          type: string
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        isActive:
+          type: boolean
+        version:
+          $ref: "#/components/schemas/Version"
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        unpaidMonths:
+          type: array
+          items:
+            $ref: "#/components/schemas/YearMonth"
+        attendanceBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        enrollments:
+          type: array
+          items:
+            $ref: "#/components/schemas/StudentEnrollment"
+        currentMonthCharges:
+          $ref: "#/components/schemas/MonthChargeStatus"
+    StudentPhone:
+      description: Empty, or 5 to 15 digits with optional spaces, brackets, dots, slashes and dashes.
+      type: string
+      maxLength: 32
+    StudentJoin:
+      description: The fields and their defaults are those of EnrollmentInput.
+      type: object
+      required:
+        - groupId
+        - startDate
+      properties:
+        groupId:
+          $ref: "#/components/schemas/Uuid"
+        startDate:
+          $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+    StudentLeave:
+      type: object
+      required:
+        - enrollmentId
+        - endDate
+      properties:
+        enrollmentId:
+          $ref: "#/components/schemas/Uuid"
+        endDate:
+          $ref: "#/components/schemas/LocalDate"
+        pricing:
+          $ref: "#/components/schemas/MonthPricing"
+    StudentFreeze:
+      description: Without groupIds, it applies to every group of the student in that month.
+      type: object
+      required:
+        - month
+      properties:
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        groupIds:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/Uuid"
+    StudentLedgerChanges:
+      description: discountBasisPoints is the new discount, 0 when absent. discountTiming is nextMonth
+        when absent. They apply in the order leaves, discount, joins, unfreezes, freezes.
+      type: object
+      properties:
+        discountBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+        discountTiming:
+          $ref: "#/components/schemas/ChangeTiming"
+        leaves:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/StudentLeave"
+        joins:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/StudentJoin"
+        unfreezes:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/StudentFreeze"
+        freezes:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/StudentFreeze"
+    StudentInput:
+      allOf:
+        - $ref: "#/components/schemas/StudentLedgerChanges"
+        - type: object
+          required:
+            - fullName
+          properties:
+            fullName:
+              $ref: "#/components/schemas/Name"
+            phone:
+              $ref: "#/components/schemas/StudentPhone"
+            parentName:
+              type: string
+              maxLength: 120
+            parentPhone:
+              $ref: "#/components/schemas/StudentPhone"
+    StudentUpdateInput:
+      allOf:
+        - $ref: "#/components/schemas/StudentInput"
+        - type: object
+          required:
+            - version
+          properties:
+            version:
+              $ref: "#/components/schemas/Version"
+            ledgerVersion:
+              $ref: "#/components/schemas/LedgerVersion"
+    StudentPreviewInput:
+      description: studentId is absent for a new student.
+      type: object
+      required:
+        - changes
+      properties:
+        studentId:
+          $ref: "#/components/schemas/Uuid"
+        changes:
+          $ref: "#/components/schemas/StudentLedgerChanges"
+    StudentArchiveInput:
+      type: object
+      properties:
+        dryRun:
+          $ref: "#/components/schemas/LedgerDryRun"
+        ledgerVersion:
+          $ref: "#/components/schemas/LedgerVersion"
     SyllabusTopicTitle:
       type: string
       minLength: 1
@@ -5292,3 +6130,22 @@ components:
           $ref: "#/components/schemas/TeachingGroupResults"
         syllabus:
           $ref: "#/components/schemas/GroupSyllabusProgress"
+  requestBodies:
+    ImportUpload:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required:
+              - file
+            properties:
+              file:
+                type: string
+                format: binary
+                description: XLSX or CSV, at most 5 MB.
+              options:
+                $ref: "#/components/schemas/ImportOptions"
+          encoding:
+            options:
+              contentType: application/json

@@ -87,6 +87,8 @@ CREATE TABLE students (
     active                boolean NOT NULL DEFAULT true,
     version               integer NOT NULL DEFAULT 1,
     created_at            timestamptz NOT NULL,
+    -- Identifies the row of a file that added the student, so that no later import repeats it.
+    import_key            bytea,
     sort_name             text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold_text(full_name)) STORED,
     search_text           text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
         fold_text(full_name)

@@ -94,6 +94,8 @@ CREATE TABLE charge_adjustments (
     )),
     amount_before_minor bigint NOT NULL,
     amount_after_minor  bigint NOT NULL,
+    -- The API's ChargeBreakdown of amount_before_minor, which the charge itself no longer holds.
+    breakdown_before    jsonb NOT NULL,
     -- Written by staff, for 'manual' and 'writeOff'; otherwise empty.
     reason              text NOT NULL DEFAULT '',
     adjusted_on         date NOT NULL,

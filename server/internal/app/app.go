@@ -19,6 +19,7 @@ import (
 	"classtally/server/internal/finance"
 	"classtally/server/internal/group"
 	"classtally/server/internal/httpapi"
+	"classtally/server/internal/importer"
 	"classtally/server/internal/job"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/mail"
@@ -26,6 +27,8 @@ import (
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
+	"classtally/server/internal/statement"
+	"classtally/server/internal/student"
 	"classtally/server/internal/syllabus"
 	"classtally/server/internal/teacher"
 )
@@ -62,19 +65,22 @@ func New(dependencies Dependencies) (*App, error) {
 		Hub:            realtime.NewHub(db, clock, authService.Authenticate, dependencies.Logger),
 		Notifications:  notification.NewService(db, clock, dependencies.Push, dependencies.Logger),
 
-		Auth:      authService,
-		Billing:   billing.NewService(db, clock),
-		Courses:   course.NewService(db, clock),
-		Reports:   report.NewService(db, clock),
-		Dashboard: dashboard.NewService(db, clock),
-		Teachers:  teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
-		Groups:    group.NewService(db, clock),
-		Salaries:  salary.NewService(db, clock),
-		Lessons:   lesson.NewService(db, clock),
-		Exams:     exam.NewService(db, clock),
-		Syllabus:  syllabus.NewService(db),
-		Activity:  activity.NewService(db),
-		Finance:   finance.NewService(db, clock),
+		Auth:       authService,
+		Billing:    billing.NewService(db, clock),
+		Courses:    course.NewService(db, clock),
+		Students:   student.NewService(db, clock),
+		Statements: statement.NewService(db),
+		Imports:    importer.NewService(db, clock),
+		Reports:    report.NewService(db, clock),
+		Dashboard:  dashboard.NewService(db, clock),
+		Teachers:   teacher.NewService(db, clock, dependencies.Mail, dependencies.Logger),
+		Groups:     group.NewService(db, clock),
+		Salaries:   salary.NewService(db, clock),
+		Lessons:    lesson.NewService(db, clock),
+		Exams:      exam.NewService(db, clock),
+		Syllabus:   syllabus.NewService(db),
+		Activity:   activity.NewService(db),
+		Finance:    finance.NewService(db, clock),
 	}
 	handler, err := services.NewHandler()
 	if err != nil {

@@ -2,6 +2,7 @@ package billing
 
 import (
 	"context"
+	"encoding/json"
 
 	"classtally/server/api"
 	"classtally/server/internal/database/store"
@@ -55,9 +56,14 @@ func (l *Ledger) updateCharges(ctx context.Context, edits []chargeEdit, kind api
 			OverrideMinor: after.OverrideMinor, State: after.State, AmountMinor: after.AmountMinor,
 		}
 		if after.AmountMinor != before.AmountMinor {
+			breakdownBefore, err := json.Marshal(toBreakdown(before))
+			if err != nil {
+				return err
+			}
 			adjustments = append(adjustments, store.CopyChargeAdjustmentsParams{
 				CourseID: l.course.ID, StudentID: after.StudentID, ChargeID: after.ID, Kind: string(kind), Reason: reason,
 				AmountBeforeMinor: before.AmountMinor, AmountAfterMinor: after.AmountMinor, AdjustedOn: l.today, CreatedAt: l.now,
+				BreakdownBefore: breakdownBefore,
 			})
 		}
 	}

@@ -17,11 +17,14 @@ import (
 	"classtally/server/internal/exam"
 	"classtally/server/internal/finance"
 	"classtally/server/internal/group"
+	"classtally/server/internal/importer"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
+	"classtally/server/internal/statement"
+	"classtally/server/internal/student"
 	"classtally/server/internal/syllabus"
 	"classtally/server/internal/teacher"
 )
@@ -35,19 +38,22 @@ type Server struct {
 	Hub            *realtime.Hub
 	Notifications  *notification.Service
 
-	Auth      *auth.Service
-	Billing   *billing.Service
-	Courses   *course.Service
-	Reports   *report.Service
-	Dashboard *dashboard.Service
-	Teachers  *teacher.Service
-	Groups    *group.Service
-	Salaries  *salary.Service
-	Lessons   *lesson.Service
-	Exams     *exam.Service
-	Syllabus  *syllabus.Service
-	Activity  *activity.Service
-	Finance   *finance.Service
+	Auth       *auth.Service
+	Billing    *billing.Service
+	Courses    *course.Service
+	Students   *student.Service
+	Statements *statement.Service
+	Imports    *importer.Service
+	Reports    *report.Service
+	Dashboard  *dashboard.Service
+	Teachers   *teacher.Service
+	Groups     *group.Service
+	Salaries   *salary.Service
+	Lessons    *lesson.Service
+	Exams      *exam.Service
+	Syllabus   *syllabus.Service
+	Activity   *activity.Service
+	Finance    *finance.Service
 }
 
 // NewHandler returns the handler of the whole API.

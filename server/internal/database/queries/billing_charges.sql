@@ -15,8 +15,8 @@ WHERE course_id = @course_id AND id = @id;
 
 -- name: CopyChargeAdjustments :copyfrom
 INSERT INTO charge_adjustments (
-    course_id, student_id, charge_id, kind, amount_before_minor, amount_after_minor, reason, adjusted_on, created_at
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
+    course_id, student_id, charge_id, kind, amount_before_minor, amount_after_minor, breakdown_before, reason, adjusted_on, created_at
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 
 -- name: GetLedgerCharge :one
 SELECT sqlc.embed(charges), coalesce(groups.name, '')::text AS group_name

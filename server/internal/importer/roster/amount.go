@@ -8,9 +8,8 @@ import (
 	"strings"
 
 	"classtally/server/internal/importer/spreadsheet"
+	"classtally/server/internal/money"
 )
-
-const maxAmountMinor = 1_000_000_000_000
 
 var (
 	// The text before the digits, the digits with their separators, and the text after them. The
@@ -64,7 +63,7 @@ func (p amountParser) parseAmount(cell spreadsheet.Cell) (amountMinor int64, mes
 			return 0, fmt.Sprintf("“%s” %s", abbreviate(cell.Raw), message)
 		}
 	}
-	amountMinor, ok := scaleAndRound(value, p.currency.MinorUnitDigits, maxAmountMinor)
+	amountMinor, ok := scaleAndRound(value, p.currency.MinorUnitDigits, money.MaxAmountMinor)
 	if !ok {
 		return 0, fmt.Sprintf("“%s” is too large an amount", abbreviate(cell.Text))
 	}

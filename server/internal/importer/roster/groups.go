@@ -12,6 +12,8 @@ import (
 type Group struct {
 	ID   uuid.UUID
 	Name string
+	// MonthlyFeeMinor is the fee before a student's discount.
+	MonthlyFeeMinor int64
 }
 
 // GroupChoice is the admin's decision on a group name of the file.

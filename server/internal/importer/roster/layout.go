@@ -5,6 +5,7 @@ package roster
 import (
 	"regexp"
 	"slices"
+	"strings"
 
 	"classtally/server/internal/importer/spreadsheet"
 )
@@ -44,6 +45,17 @@ func (l Layout) FindColumn(field Field) int {
 // HasName reports whether a column holds the student's name or a part of it.
 func (l Layout) HasName() bool {
 	return l.FindColumn(FieldFullName) >= 0 || l.FindColumn(FieldFirstName) >= 0 || l.FindColumn(FieldLastName) >= 0
+}
+
+// DescribeRow returns the values of row, shortened to one line.
+func DescribeRow(row spreadsheet.Row) string {
+	var values []string
+	for _, cell := range row.Cells {
+		if cell.Text != "" {
+			values = append(values, cell.Text)
+		}
+	}
+	return abbreviate(strings.Join(values, " · "))
 }
 
 // ScoreSheet rates how much the first rows of a sheet look like a list of students.

@@ -15,23 +15,6 @@ type PlanInput struct {
 	DistinctRowNumbers []int
 }
 
-// Entry is a group of a student, an opening balance, or both.
-type Entry struct {
-	RowNumber           int
-	Group               *Group
-	OpeningBalanceMinor int64
-}
-
-// Student is a student to add.
-type Student struct {
-	Identity
-	ImportKey  []byte
-	ParentName string
-	// DiscountBasisPoints is nil when no row of the student gives one.
-	DiscountBasisPoints *int
-	Entries             []Entry
-}
-
 // Duplicate is a row that may or may not be a student whom the course or the file already has.
 type Duplicate struct {
 	RowNumber int
@@ -194,15 +177,6 @@ func (b *planBuilder) withholdIncompleteStudents() {
 	}
 	b.plan.Students = slices.DeleteFunc(b.plan.Students, func(student *Student) bool { return withheld[student] })
 	slices.SortFunc(b.plan.InvalidRecords, func(a, b Record) int { return a.RowNumber - b.RowNumber })
-}
-
-// ListRowNumbers returns the rows that the student comes from.
-func (s *Student) ListRowNumbers() []int {
-	rowNumbers := make([]int, len(s.Entries))
-	for index, entry := range s.Entries {
-		rowNumbers[index] = entry.RowNumber
-	}
-	return slices.Compact(rowNumbers)
 }
 
 func (e Entry) hasSameGroup(other Entry) bool {

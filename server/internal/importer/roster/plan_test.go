@@ -17,11 +17,7 @@ const header = "Name,Phone,Group,Discount,Debt\n"
 func describeStudents(plan roster.Plan) []string {
 	var descriptions []string
 	for _, student := range plan.Students {
-		discount := 0
-		if student.DiscountBasisPoints != nil {
-			discount = *student.DiscountBasisPoints
-		}
-		description := fmt.Sprintf("%s|%s|%s|%s|%d", student.FullName, student.Phone, student.ParentName, student.ParentPhone, discount)
+		description := fmt.Sprintf("%s|%s|%s|%s|%d", student.FullName, student.Phone, student.ParentName, student.ParentPhone, student.GetDiscount())
 		for _, entry := range student.Entries {
 			groupName := ""
 			if entry.Group != nil {

@@ -66,7 +66,7 @@ func ParseRecords(table spreadsheet.Table, layout Layout, options RecordOptions)
 		if reason == "" {
 			records = append(records, record)
 		} else {
-			skippedRows = append(skippedRows, SkippedRow{RowNumber: row.Number, Text: abbreviate(joinValues(row)), Reason: reason})
+			skippedRows = append(skippedRows, SkippedRow{RowNumber: row.Number, Text: DescribeRow(row), Reason: reason})
 		}
 	}
 	if len(records) > spreadsheet.MaxDataRowCount {
@@ -187,14 +187,4 @@ func isSumOf(record Record, records []Record) bool {
 		totalMinor += other.OpeningBalanceMinor
 	}
 	return totalMinor == record.OpeningBalanceMinor && (record.FullName == "" || !slices.ContainsFunc(records, lacksDetails))
-}
-
-func joinValues(row spreadsheet.Row) string {
-	var values []string
-	for _, cell := range row.Cells {
-		if cell.Text != "" {
-			values = append(values, cell.Text)
-		}
-	}
-	return strings.Join(values, " · ")
 }

@@ -9,20 +9,15 @@ import (
 	"unicode/utf8"
 
 	"classtally/server/internal/importer/spreadsheet"
+	"classtally/server/internal/money"
+	"classtally/server/internal/phone"
 )
 
-// The bounds of the student editor.
-const (
-	maxNameLength      = 120
-	maxPhoneLength     = 32
-	minPhoneDigitCount = 5
-	maxPhoneDigitCount = 15
-	maxBasisPoints     = 10_000
-)
+// maxNameLength is the bound of the contract's Name schema.
+const maxNameLength = 120
 
 var (
 	blankMarkers            = []string{"", "-", "--", "–", "—", "n/a", "none", "null"}
-	phonePattern            = regexp.MustCompile(`^\(?\+?[0-9 ()./-]+$`)
 	scientificNumberPattern = regexp.MustCompile(`^[0-9]([.,][0-9]+)?[eE]\+?[0-9]+$`)
 	// A whole number that a program wrote as a float, such as 500000001.0.
 	zeroFractionPattern = regexp.MustCompile(`^([0-9]+)[.,]0$`)
@@ -56,26 +51,24 @@ func checkName(name, label string) string {
 }
 
 // parsePhone returns a phone number as the file displays it, or a message for the user.
-func parsePhone(cell spreadsheet.Cell) (phone, message string) {
-	phone = textGuardPattern.ReplaceAllString(readText(cell), "$1$2")
+func parsePhone(cell spreadsheet.Cell) (number, message string) {
+	number = textGuardPattern.ReplaceAllString(readText(cell), "$1$2")
 	// A format such as 0000000000 supplies a leading zero; any other number format only obscures.
 	value, isStored := parseStoredNumber(cell.Raw)
-	if isStored && cell.IsFormattedNumber() && value.IsInt() && strings.ContainsAny(phone, ".,eE") {
-		phone = value.Num().String()
+	if isStored && cell.IsFormattedNumber() && value.IsInt() && strings.ContainsAny(number, ".,eE") {
+		number = value.Num().String()
 	}
-	phone = zeroFractionPattern.ReplaceAllString(phone, "$1")
+	number = zeroFractionPattern.ReplaceAllString(number, "$1")
 
-	digitCount := len(extractDigits(phone))
 	switch {
-	case phone == "" || phone == "0":
+	case number == "" || number == "0":
 		return "", ""
-	case scientificNumberPattern.MatchString(phone):
-		return "", fmt.Sprintf("The phone number “%s” has lost its digits. Format the column as text, or use the Excel file", abbreviate(phone))
-	case !phonePattern.MatchString(phone) || len(phone) > maxPhoneLength ||
-		digitCount < minPhoneDigitCount || digitCount > maxPhoneDigitCount:
-		return "", fmt.Sprintf("“%s” is not one phone number", abbreviate(phone))
+	case scientificNumberPattern.MatchString(number):
+		return "", fmt.Sprintf("The phone number “%s” has lost its digits. Format the column as text, or use the Excel file", abbreviate(number))
+	case !phone.IsValid(number):
+		return "", fmt.Sprintf("“%s” is not one phone number", abbreviate(number))
 	default:
-		return phone, ""
+		return number, ""
 	}
 }
 
@@ -97,7 +90,7 @@ func parseDiscount(cell spreadsheet.Cell) (basisPoints int, message string) {
 		percent = resolveStoredPercent(stored.Abs(stored), percent, hasPercentSign)
 	}
 
-	scaled, ok := scaleAndRound(percent, 2, maxBasisPoints)
+	scaled, ok := scaleAndRound(percent, 2, money.WholeBasisPoints)
 	switch {
 	case !ok || (isNegative && scaled != 0):
 		return 0, fmt.Sprintf("The discount %s is outside 0 to 100", abbreviate(cell.Text))

@@ -18,10 +18,6 @@ const (
 )
 
 var (
-	errWorkbookTooLarge = NewFileError(
-		"This workbook is too large once unpacked. Copy the student list into a new workbook, and choose that.",
-		"workbook exceeds %d unzipped bytes or %d parts", MaxUnzippedBytes, maxPartCount)
-
 	// A formula followed by no value, or by an empty one.
 	emptyFormulaResultPattern = regexp.MustCompile(`</f>(<v ?/>|<v></v>)?</c>`)
 	cellReferencePattern      = regexp.MustCompile(`^<c [^>]*?\br="([A-Z]+[0-9]+)"`)
@@ -35,12 +31,12 @@ func inspectArchive(content []byte) error {
 		return newUnreadableWorkbookError(err)
 	}
 	if len(archive.File) > maxPartCount {
-		return errWorkbookTooLarge
+		return ErrWorkbookTooLarge
 	}
 	remainingBytes := uint64(MaxUnzippedBytes)
 	for _, part := range archive.File {
 		if part.UncompressedSize64 > remainingBytes || (isDecodedPart(part) && part.UncompressedSize64 > maxDecodedPartBytes) {
-			return errWorkbookTooLarge
+			return ErrWorkbookTooLarge
 		}
 		remainingBytes -= part.UncompressedSize64
 	}

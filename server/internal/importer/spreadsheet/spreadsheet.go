@@ -101,12 +101,15 @@ func NewFileError(message, detailFormat string, arguments ...any) *FileError {
 	return &FileError{Message: message, Detail: fmt.Sprintf(detailFormat, arguments...)}
 }
 
-// Refusals that callers share with this package.
+// The refusals of a file that is past a limit.
 var (
 	ErrFileTooLarge = NewFileError("This file is larger than 5 MB. Split it into smaller files.",
 		"file exceeds %d bytes", MaxFileBytes)
 	ErrTooManyRows = NewFileError("This file has more than 10,000 rows. Split it into smaller files.",
 		"table exceeds %d data rows", MaxDataRowCount)
+	ErrWorkbookTooLarge = NewFileError(
+		"This workbook is too large once unpacked. Copy the student list into a new workbook, and choose that.",
+		"workbook exceeds %d unzipped bytes or %d parts", MaxUnzippedBytes, maxPartCount)
 )
 
 // Read parses content by its signature, whatever the file's name. Every error is a *FileError.
@@ -145,7 +148,7 @@ func (b *rowBuffer) appendRow(number int, texts, rawValues []string) error {
 	for index := range row.Cells {
 		// Cells may all repeat one long shared string, so the file's size does not bound their text.
 		if b.byteCount += len(rawValues[index]); b.byteCount > maxTextBytes {
-			return errWorkbookTooLarge
+			return ErrWorkbookTooLarge
 		}
 		raw := normalizeText(rawValues[index])
 		row.Cells[index] = Cell{Text: raw, Raw: raw}

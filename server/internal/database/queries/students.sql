@@ -1,0 +1,115 @@
+-- SearchStudents and CountStudents share their conditions on patterns and group_id. A student
+-- matches when their folded text is LIKE every pattern.
+
+-- name: SearchStudents :many
+WITH page AS (
+    SELECT students.id, students.sort_name
+    FROM students
+    WHERE students.course_id = @course_id
+      AND (students.sort_name, students.id) > (@after_sort_name::text, @after_id::uuid)
+      AND students.search_text LIKE ALL (ARRAY(SELECT fold_text(unnest(@patterns::text[]))))
+      AND (sqlc.narg(group_id)::uuid IS NULL OR students.id IN (
+          SELECT enrollments.student_id FROM enrollments
+          WHERE enrollments.group_id = sqlc.narg(group_id)
+            AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
+      ))
+      AND CASE @filter::text
+          WHEN 'active' THEN students.active
+          WHEN 'archived' THEN NOT students.active
+          WHEN 'debt' THEN students.id IN (
+              SELECT student_id FROM student_balances WHERE student_balances.course_id = @course_id AND balance_minor > 0
+          )
+          ELSE true
+      END
+    ORDER BY students.sort_name, students.id
+    LIMIT @row_limit::integer
+)
+SELECT students.id, students.sort_name, students.full_name, students.phone, students.discount_basis_points, students.active,
+       coalesce((SELECT balance_minor FROM student_balances WHERE student_id = page.id), 0)::bigint AS balance_minor,
+       coalesce(open_enrollments.group_names, '{}')::text[] AS group_names,
+       coalesce(open_enrollments.is_frozen, false)::boolean AS is_frozen
+FROM page
+JOIN students ON students.id = page.id
+CROSS JOIN LATERAL (
+    SELECT array_agg((SELECT groups.name FROM groups WHERE groups.id = enrollments.group_id)) AS group_names,
+           bool_and((
+               SELECT count(*) > 0 FROM frozen_months
+               WHERE frozen_months.enrollment_id = enrollments.id
+                 AND frozen_months.month = date_trunc('month', (@today::date)::timestamp)::date
+           )) AS is_frozen
+    FROM enrollments
+    WHERE enrollments.student_id = page.id
+      AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
+) open_enrollments
+ORDER BY page.sort_name, page.id;
+
+-- name: CountStudents :one
+SELECT count(*) FILTER (WHERE students.active)::integer AS active_count,
+       count(*) FILTER (WHERE students.id IN (
+           SELECT student_id FROM student_balances WHERE student_balances.course_id = @course_id AND balance_minor > 0
+       ))::integer AS debt_count,
+       count(*) FILTER (WHERE NOT students.active)::integer AS archived_count
+FROM students
+WHERE students.course_id = @course_id
+  AND students.search_text LIKE ALL (ARRAY(SELECT fold_text(unnest(@patterns::text[]))))
+  AND (sqlc.narg(group_id)::uuid IS NULL OR students.id IN (
+      SELECT enrollments.student_id FROM enrollments
+      WHERE enrollments.group_id = sqlc.narg(group_id)
+        AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
+  ));
+
+-- name: CourseHasGroup :one
+SELECT EXISTS (SELECT FROM groups WHERE course_id = @course_id AND id = @id);
+
+-- name: GetStudentDetail :one
+SELECT sqlc.embed(students),
+       coalesce((SELECT balance_minor FROM student_balances WHERE student_id = students.id), 0)::bigint AS balance_minor,
+       ARRAY(
+           SELECT DISTINCT charges.month FROM charges
+           WHERE charges.course_id = students.course_id AND charges.student_id = students.id AND paid_minor < amount_minor
+           ORDER BY charges.month
+       )::date[] AS unpaid_month_starts,
+       marks.marked_count::bigint AS marked_count, marks.attended_count::bigint AS attended_count
+FROM students
+CROSS JOIN LATERAL (
+    SELECT count(*) AS marked_count, count(*) FILTER (WHERE status <> 'absent') AS attended_count
+    FROM recorded_attendance WHERE recorded_attendance.student_id = students.id
+) marks
+WHERE students.course_id = @course_id AND students.id = @id;
+
+-- name: ListStudentDetailEnrollments :many
+SELECT sqlc.embed(enrollments), groups.name AS group_name, groups.monthly_fee_minor,
+       ARRAY(
+           SELECT frozen.month FROM effective_frozen_months frozen WHERE frozen.enrollment_id = enrollments.id ORDER BY frozen.month
+       )::date[] AS frozen_month_starts
+FROM enrollments
+JOIN groups ON groups.id = enrollments.group_id
+WHERE enrollments.course_id = @course_id AND enrollments.student_id = @student_id
+ORDER BY enrollments.start_date DESC, enrollments.id;
+
+-- name: ListStudentEnrollmentIDsInMonth :many
+SELECT id FROM enrollments
+WHERE course_id = @course_id AND student_id = @student_id AND group_id = ANY (@group_ids::uuid[])
+  AND start_date <= @last_day::date AND (end_date IS NULL OR end_date >= greatest(@first_day::date, start_date));
+
+-- name: StudentHasEnrollment :one
+SELECT EXISTS (SELECT FROM enrollments WHERE course_id = @course_id AND student_id = @student_id AND id = @id);
+
+-- name: LockStudentRecord :one
+SELECT * FROM students WHERE course_id = @course_id AND id = @id FOR NO KEY UPDATE;
+
+-- name: InsertStudent :one
+INSERT INTO students (course_id, full_name, phone, parent_name, parent_phone, created_at)
+VALUES (@course_id, @full_name, @phone, @parent_name, @parent_phone, @created_at)
+RETURNING *;
+
+-- name: UpdateStudentContact :exec
+UPDATE students
+SET full_name = @full_name, phone = @phone, parent_name = @parent_name, parent_phone = @parent_phone, version = version + 1
+WHERE course_id = @course_id AND id = @id;
+
+-- name: UpdateStudentDiscount :exec
+UPDATE students SET discount_basis_points = @discount_basis_points WHERE course_id = @course_id AND id = @id;
+
+-- name: SetStudentActive :exec
+UPDATE students SET active = @active, version = version + 1 WHERE course_id = @course_id AND id = @id;
