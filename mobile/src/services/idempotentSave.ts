@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { hasErrorCode } from '@/api/errors';
+
+import { createClientId } from './clientId';
+
+export interface SaveOperations<Body, Saved> {
+  send: (body: Body, clientId: string) => Promise<Saved>;
+  /** Resolves with undefined, or rejects with `not_found`, when `clientId` was not recorded. */
+  findSaved: (clientId: string) => Promise<Saved | undefined>;
+}
+
+export interface SaveOutcome<Saved> {
+  /**
+   * `saved`: the body is recorded, by this attempt or by one whose response was lost.
+   * `earlierSaved`: an unconfirmed attempt with another body is recorded, and this body is not.
+   */
+  status: 'saved' | 'earlierSaved';
+  record: Saved;
+}
+
+interface Attempt {
+  clientId: string;
+  /** Absent when the server is known to hold another body under `clientId`. */
+  bodyJson?: string;
+}
+
+/**
+ * Records `body` at most once. The attempt stays under `storageKey` until the server confirms it,
+ * and is looked up before the next one is sent.
+ */
+export async function saveOnce<Body, Saved>(
+  storageKey: string,
+  body: Body,
+  operations: SaveOperations<Body, Saved>,
+): Promise<SaveOutcome<Saved>> {
+  const bodyJson = JSON.stringify(body);
+  const earlierAttempt = await loadAttempt(storageKey);
+  const earlierRecord = earlierAttempt && (await findRecord(earlierAttempt, operations.findSaved));
+  if (earlierAttempt && earlierRecord) {
+    await AsyncStorage.removeItem(storageKey);
+    const status = earlierAttempt.bodyJson === bodyJson ? 'saved' : 'earlierSaved';
+    return { status, record: earlierRecord };
+  }
+
+  // The earlier request may still be in transit. With its id, the server records only one of them.
+  const clientId = earlierAttempt?.clientId ?? createClientId();
+  await storeAttempt(storageKey, { clientId, bodyJson });
+  try {
+    const record = await operations.send(body, clientId);
+    await AsyncStorage.removeItem(storageKey);
+    return { status: 'saved', record };
+  } catch (error) {
+    if (!hasErrorCode(error, 'client_id_reused')) throw error;
+    await storeAttempt(storageKey, { clientId });
+    const record = await findRecord({ clientId }, operations.findSaved);
+    if (!record) throw error;
+    await AsyncStorage.removeItem(storageKey);
+    return { status: 'earlierSaved', record };
+  }
+}
+
+async function findRecord<Saved>(
+  { clientId }: Attempt,
+  findSaved: (clientId: string) => Promise<Saved | undefined>,
+): Promise<Saved | undefined> {
+  try {
+    return await findSaved(clientId);
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return undefined;
+    throw error;
+  }
+}
+
+async function loadAttempt(storageKey: string): Promise<Attempt | undefined> {
+  const json = await AsyncStorage.getItem(storageKey);
+  return json === null ? undefined : (JSON.parse(json) as Attempt);
+}
+
+function storeAttempt(storageKey: string, attempt: Attempt): Promise<void> {
+  return AsyncStorage.setItem(storageKey, JSON.stringify(attempt));
+}
