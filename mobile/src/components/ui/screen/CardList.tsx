@@ -20,6 +20,8 @@ export interface CardListProps<Item> extends ListPlaceholderProps {
   renderItem: (item: Item, index: number) => ReactNode;
   /** Starts a new card, under a heading, wherever the result changes. */
   getSectionTitle?: (item: Item) => string;
+  /** Replaces the plain heading of a section. */
+  renderSectionHeader?: (title: string) => ReactNode;
   /** Pass false when each item draws its own card. */
   isCarded?: boolean;
   header?: ReactNode;
@@ -34,6 +36,7 @@ export function CardList<Item>({
   keyExtractor,
   renderItem,
   getSectionTitle,
+  renderSectionHeader = (title) => <SectionHeader title={title} />,
   isCarded = true,
   header,
   listFooter,
@@ -58,9 +61,7 @@ export function CardList<Item>({
     return (
       <View className={isLast || !isCarded ? 'pb-3.5' : 'pb-0'}>
         {isFirst && Boolean(sectionTitle) && (
-          <View className="pb-3">
-            <SectionHeader title={sectionTitle ?? ''} />
-          </View>
+          <View className="pb-3">{renderSectionHeader(sectionTitle ?? '')}</View>
         )}
         <View
           className={joinClassNames(

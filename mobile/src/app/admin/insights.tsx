@@ -1,0 +1,1 @@
+export { FinanceChartsScreen as default } from '@/components/finance/FinanceChartsScreen';
