@@ -2,9 +2,8 @@
 export class FakeWebSocket {
   onopen?: () => void;
   onmessage?: (event: { data: string }) => void;
-  onclose?: () => void;
+  onclose?: (event: { code: number }) => void;
   readonly sentMessages: unknown[] = [];
-  isClosed = false;
 
   constructor(readonly url: string) {}
 
@@ -13,7 +12,7 @@ export class FakeWebSocket {
   }
 
   close(): void {
-    this.isClosed = true;
+    this.onclose?.({ code: 1000 });
   }
 
   receiveMessage(message: object): void {

@@ -6,10 +6,17 @@ import { getErrorMessage } from '@/api/errors';
 import type { NotificationTarget } from '@/api/schema';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSession, useSessionStore } from '@/contexts/SessionContext';
+import type { SessionStage } from '@/services/session/profile';
 
 import { getLessonPath } from './lessonPath';
 
-const COURSE_ROUTE_SEGMENTS = ['admin', 'teacher', 'staff', 'portal', 'inbox'];
+const rootSegmentsByStage: Record<SessionStage, string[]> = {
+  signedOut: ['welcome', 'code'],
+  choosingCourse: ['courses'],
+  admin: ['admin', 'staff', 'inbox'],
+  teacher: ['teacher', 'staff', 'inbox'],
+  portal: ['portal', 'inbox'],
+};
 
 /**
  * Returns a function that opens a notification's lesson. The lesson can belong to another of the
@@ -21,9 +28,8 @@ export function useLessonOpener(): (target: NotificationTarget) => void {
   const confirm = useConfirm();
   const toast = useToast();
   const [pendingTarget, setPendingTarget] = useState<NotificationTarget>();
-  // Until the redirect to the home screen has run, it would replace the lesson.
-  const isOnCourseRoute = COURSE_ROUTE_SEGMENTS.includes(useSegments()[0]);
-  const canNavigate = course === undefined || isOnCourseRoute;
+  // Each change of stage redirects to its home screen, which would replace a lesson opened earlier.
+  const canNavigate = rootSegmentsByStage[stage].includes(useSegments()[0]);
   const courseId = course?.id;
 
   useEffect(() => {
