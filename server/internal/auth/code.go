@@ -31,11 +31,11 @@ func GenerateCode(codeKey []byte) GeneratedCode {
 		characters[index] = codeAlphabet[int(randomByte)%len(codeAlphabet)]
 	}
 	text := string(characters)
-	return GeneratedCode{Text: text, Hash: hashCode(codeKey, text), Suffix: text[codeLength-codeSuffixLength:]}
+	return GeneratedCode{Text: text, Hash: HashCode(codeKey, text), Suffix: text[codeLength-codeSuffixLength:]}
 }
 
-// hashCode ignores the case, spaces and hyphens of code.
-func hashCode(codeKey []byte, code string) []byte {
+// HashCode returns the keyed hash by which a code is stored. It ignores case, spaces and hyphens.
+func HashCode(codeKey []byte, code string) []byte {
 	normalized := strings.Map(func(character rune) rune {
 		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) {
 			return -1

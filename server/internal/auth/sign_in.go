@@ -54,7 +54,7 @@ func (s *Service) SignInWithCode(
 			return err
 		}
 		codeID, err := queries.UseAccessCodeByHash(ctx, store.UseAccessCodeByHashParams{
-			CodeHash: hashCode(s.config.CodeKey, body.Code), Now: attempt.time,
+			CodeHash: HashCode(s.config.CodeKey, body.Code), Now: attempt.time,
 		})
 		// The failure must be committed, so the refusal is returned after the transaction.
 		if isWrongCode = errors.Is(err, pgx.ErrNoRows); isWrongCode {
