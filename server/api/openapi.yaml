@@ -29,6 +29,117 @@ paths:
           description: The server can take requests.
         default:
           $ref: "#/components/responses/Problem"
+  /codes:
+    get:
+      operationId: listAccessCodes
+      summary: Lists access codes, newest first.
+      parameters:
+        - name: studentId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Uuid"
+        - name: query
+          in: query
+          description: Part of a linked student's name.
+          schema:
+            type: string
+            maxLength: 120
+        - name: isRevoked
+          in: query
+          description: Lists the revoked codes instead of the active ones.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of codes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccessCodePage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createAccessCode
+      summary: Generates a code for one student, or a parent code for one or more.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccessCodeInput"
+      responses:
+        "201":
+          description: The new code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedAccessCode"
+        default:
+          $ref: "#/components/responses/Problem"
+  /codes/{id}/revoke:
+    post:
+      operationId: revokeAccessCode
+      summary: Revokes a code and ends its sessions. Repeating it changes nothing.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The code is revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /codes/{id}/replace:
+    post:
+      operationId: replaceAccessCode
+      summary: Revokes a code and generates another for the same students.
+      description: A code that is already revoked is a 409 `code_revoked`.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "201":
+          description: The new code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedAccessCode"
+        default:
+          $ref: "#/components/responses/Problem"
+  /groups/{id}/codes:
+    get:
+      operationId: getGroupAccessCodes
+      summary: Lists the group's current students, and which kinds of code each has.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The students, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GroupAccessCodes"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createGroupAccessCodes
+      summary: Generates a code for each of the group's current students who has none of that kind.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GroupAccessCodesInput"
+      responses:
+        "201":
+          description: The new codes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedAccessCodeList"
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/google:
     post:
       operationId: signInWithGoogle
@@ -1469,6 +1580,122 @@ paths:
           $ref: "#/components/responses/LedgerEffect"
         default:
           $ref: "#/components/responses/Problem"
+  /portal/students/{id}/home:
+    get:
+      operationId: getPortalHome
+      summary: Summarizes a student who is linked to the caller's access code.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The summary.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PortalHome"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/students/{id}/schedule:
+    get:
+      operationId: getPortalSchedule
+      summary: Lists a week's lessons, including cancelled ones and those moved out of the week.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: weekStart
+          in: query
+          required: true
+          description: The first of the seven days.
+          schema:
+            $ref: "#/components/schemas/LocalDate"
+      responses:
+        "200":
+          description: The lessons, in order of their start.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PortalSchedule"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/students/{id}/progress:
+    get:
+      operationId: getPortalProgress
+      summary: Returns the student's attendance, grades, exam results and syllabus progress.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ProgressGroupId"
+        - $ref: "#/components/parameters/ProgressMonth"
+      responses:
+        "200":
+          description: The student's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentProgress"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/students/{id}/statement:
+    get:
+      operationId: getPortalStatement
+      summary: Returns the student's statement, without what staff wrote for staff.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The statement.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PortalStatement"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/lessons/{id}:
+    get:
+      operationId: getPortalLesson
+      summary: Returns a lesson, with the marks of each linked student who is in it.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The lesson.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PortalLessonDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/receipts/{id}:
+    get:
+      operationId: getPortalReceipt
+      summary: Returns the receipt of a linked student's payment.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The receipt.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PortalReceipt"
+        default:
+          $ref: "#/components/responses/Problem"
+  /students/{id}/progress:
+    get:
+      operationId: getStudentProgress
+      summary: Returns a student's attendance, grades, exam results and syllabus progress.
+      description: For a teacher it covers their own groups only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ProgressGroupId"
+        - $ref: "#/components/parameters/ProgressMonth"
+      responses:
+        "200":
+          description: The student's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StudentProgress"
+        default:
+          $ref: "#/components/responses/Problem"
   /reports/{type}:
     post:
       operationId: exportReport
@@ -2086,6 +2313,18 @@ components:
       required: true
       schema:
         $ref: "#/components/schemas/ClientId"
+    ProgressGroupId:
+      name: groupId
+      in: query
+      description: Limits the figures to one of the student's groups.
+      schema:
+        $ref: "#/components/schemas/Uuid"
+    ProgressMonth:
+      name: month
+      in: query
+      description: The month of `marks`. The current month when absent.
+      schema:
+        $ref: "#/components/schemas/YearMonth"
     ReportTypePath:
       name: type
       in: path
@@ -2268,6 +2507,129 @@ components:
         message:
           type: string
           description: A message in the user's words.
+    AccessCodeKind:
+      type: string
+      enum:
+        - student
+        - parent
+    AccessCodeInput:
+      type: object
+      required:
+        - kind
+        - studentIds
+      properties:
+        kind:
+          $ref: "#/components/schemas/AccessCodeKind"
+        studentIds:
+          type: array
+          minItems: 1
+          maxItems: 10
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Uuid"
+    IssuedAccessCode:
+      description: The only response that holds a code's text. The server keeps just its hash.
+      type: object
+      required:
+        - id
+        - kind
+        - code
+        - students
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        kind:
+          $ref: "#/components/schemas/AccessCodeKind"
+        code:
+          type: string
+        students:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamedReference"
+    IssuedAccessCodeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/IssuedAccessCode"
+    AccessCodeSummary:
+      type: object
+      required:
+        - id
+        - kind
+        - suffix
+        - students
+        - createdOn
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        kind:
+          $ref: "#/components/schemas/AccessCodeKind"
+        suffix:
+          type: string
+          description: The code's last two characters.
+        students:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamedReference"
+        createdOn:
+          $ref: "#/components/schemas/LocalDate"
+        lastUsedOn:
+          $ref: "#/components/schemas/LocalDate"
+        revokedOn:
+          $ref: "#/components/schemas/LocalDate"
+    AccessCodePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccessCodeSummary"
+        nextCursor:
+          type: string
+    GroupAccessCodesInput:
+      type: object
+      required:
+        - kind
+      properties:
+        kind:
+          $ref: "#/components/schemas/AccessCodeKind"
+        replacesExisting:
+          type: boolean
+          description: Also replaces the students' active codes of that kind.
+    GroupAccessCodeStudent:
+      type: object
+      required:
+        - id
+        - name
+        - hasStudentCode
+        - hasParentCode
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        name:
+          type: string
+        hasStudentCode:
+          type: boolean
+        hasParentCode:
+          type: boolean
+    GroupAccessCodes:
+      type: object
+      required:
+        - group
+        - students
+      properties:
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        students:
+          type: array
+          items:
+            $ref: "#/components/schemas/GroupAccessCodeStudent"
     SessionTokens:
       type: object
       required:
@@ -4970,6 +5332,365 @@ components:
             - $ref: "#/components/schemas/TotalMinor"
         effect:
           $ref: "#/components/schemas/LedgerEffect"
+    PortalMark:
+      description: A student's marks in one lesson. They are absent until the lesson is done.
+      type: object
+      required:
+        - student
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        status:
+          $ref: "#/components/schemas/AttendanceStatus"
+        score:
+          type: integer
+    PortalLesson:
+      type: object
+      required:
+        - id
+        - groupName
+        - teacherName
+        - date
+        - startTime
+        - durationMinutes
+        - scheduledStart
+        - state
+        - isExtra
+        - hasSubstitute
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        groupName:
+          type: string
+        teacherName:
+          type: string
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        startTime:
+          $ref: "#/components/schemas/LocalTime"
+        durationMinutes:
+          type: integer
+        scheduledStart:
+          type: string
+          format: date-time
+        state:
+          $ref: "#/components/schemas/LessonState"
+        isExtra:
+          type: boolean
+        hasSubstitute:
+          type: boolean
+        movedFrom:
+          $ref: "#/components/schemas/LessonStartTime"
+        topicTitle:
+          type: string
+    PortalLessonDetail:
+      type: object
+      required:
+        - lesson
+        - marks
+      properties:
+        lesson:
+          $ref: "#/components/schemas/PortalLesson"
+        marks:
+          type: array
+          items:
+            $ref: "#/components/schemas/PortalMark"
+    PortalSchedule:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PortalLessonDetail"
+    PortalHome:
+      type: object
+      required:
+        - upcomingLessons
+        - attendance
+        - grades
+        - examResults
+        - balanceMinor
+        - unpaidMonths
+      properties:
+        upcomingLessons:
+          description: The first lessons that have not ended. Cancelled ones are among them, and so is the
+            first that is not cancelled.
+          type: array
+          items:
+            $ref: "#/components/schemas/PortalLesson"
+        attendance:
+          $ref: "#/components/schemas/ProgressAttendance"
+        grades:
+          $ref: "#/components/schemas/ProgressGradeTrend"
+        examResults:
+          description: The latest results, newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/ProgressExamResult"
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        unpaidMonths:
+          type: array
+          items:
+            $ref: "#/components/schemas/YearMonth"
+    PortalStatementEntry:
+      description: A StatementEntry without its note.
+      type: object
+      required:
+        - id
+        - kind
+        - date
+        - title
+        - amountMinor
+        - balanceMinor
+        - isVoided
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: "#/components/schemas/StatementEntryKind"
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        title:
+          type: string
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        isVoided:
+          type: boolean
+        recordId:
+          $ref: "#/components/schemas/Uuid"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        chargeKind:
+          $ref: "#/components/schemas/ChargeKind"
+        breakdown:
+          $ref: "#/components/schemas/ChargeBreakdown"
+        adjustment:
+          $ref: "#/components/schemas/StatementAdjustment"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        receiptNumber:
+          type: integer
+          format: int64
+    PortalStatement:
+      description: balanceMinor = chargedMinor - paidMinor + refundedMinor.
+      type: object
+      required:
+        - balanceMinor
+        - chargedMinor
+        - paidMinor
+        - refundedMinor
+        - unpaidMonths
+        - entries
+      properties:
+        balanceMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        chargedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        paidMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refundedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        unpaidMonths:
+          type: array
+          items:
+            $ref: "#/components/schemas/YearMonth"
+        entries:
+          description: Newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/PortalStatementEntry"
+    PortalReceipt:
+      type: object
+      required:
+        - receiptNumber
+        - student
+        - amountMinor
+        - method
+        - paidOn
+        - allocations
+        - creditMinor
+        - refundedMinor
+        - receivedBy
+      properties:
+        receiptNumber:
+          type: integer
+          format: int64
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        amountMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        paidOn:
+          $ref: "#/components/schemas/LocalDate"
+        allocations:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentAllocation"
+        creditMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        refundedMinor:
+          $ref: "#/components/schemas/TotalMinor"
+        receivedBy:
+          $ref: "#/components/schemas/NamedReference"
+        void:
+          $ref: "#/components/schemas/PortalVoid"
+    PortalVoid:
+      description: A CashVoid without its reason.
+      type: object
+      required:
+        - date
+      properties:
+        date:
+          $ref: "#/components/schemas/LocalDate"
+    ProgressAttendance:
+      description: The marks of every done lesson. rateBasisPoints is attendedCount over markedCount, and
+        is absent without marks.
+      type: object
+      required:
+        - presentCount
+        - lateCount
+        - absentCount
+        - attendedCount
+        - markedCount
+      properties:
+        presentCount:
+          type: integer
+        lateCount:
+          type: integer
+        absentCount:
+          type: integer
+        attendedCount:
+          type: integer
+        markedCount:
+          type: integer
+        rateBasisPoints:
+          $ref: "#/components/schemas/BasisPoints"
+    ProgressMark:
+      type: object
+      required:
+        - date
+        - groupName
+        - status
+      properties:
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        groupName:
+          type: string
+        status:
+          $ref: "#/components/schemas/AttendanceStatus"
+    ProgressGrade:
+      type: object
+      required:
+        - lessonId
+        - date
+        - groupName
+        - score
+      properties:
+        lessonId:
+          $ref: "#/components/schemas/Uuid"
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        groupName:
+          type: string
+        score:
+          type: integer
+    ProgressGradeTrend:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          description: The latest grades, oldest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/ProgressGrade"
+        average:
+          type: integer
+          description: The rounded mean of items. Absent without any.
+    ProgressExamResult:
+      type: object
+      required:
+        - examId
+        - title
+        - date
+        - groupName
+        - scoreHundredths
+        - maxScore
+      properties:
+        examId:
+          $ref: "#/components/schemas/Uuid"
+        title:
+          type: string
+        date:
+          $ref: "#/components/schemas/LocalDate"
+        groupName:
+          type: string
+        scoreHundredths:
+          type: integer
+        maxScore:
+          type: integer
+    ProgressSyllabus:
+      type: object
+      required:
+        - group
+        - coveredCount
+        - topicCount
+      properties:
+        group:
+          $ref: "#/components/schemas/NamedReference"
+        coveredCount:
+          type: integer
+        topicCount:
+          type: integer
+        nextTopicTitle:
+          type: string
+          description: The first topic that is not covered.
+    StudentProgress:
+      description: It holds no amount, note or other student, so staff and access codes share it.
+      type: object
+      required:
+        - student
+        - groups
+        - attendance
+        - month
+        - marks
+        - grades
+        - examResults
+        - syllabuses
+      properties:
+        student:
+          $ref: "#/components/schemas/NamedReference"
+        groups:
+          description: The student's past and present groups that the caller may see.
+          type: array
+          items:
+            $ref: "#/components/schemas/NamedReference"
+        attendance:
+          $ref: "#/components/schemas/ProgressAttendance"
+        month:
+          $ref: "#/components/schemas/YearMonth"
+        marks:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProgressMark"
+        grades:
+          $ref: "#/components/schemas/ProgressGradeTrend"
+        examResults:
+          description: Newest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/ProgressExamResult"
+        syllabuses:
+          description: Those of the student's current groups that have topics.
+          type: array
+          items:
+            $ref: "#/components/schemas/ProgressSyllabus"
     ReportType:
       type: string
       enum:

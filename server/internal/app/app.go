@@ -8,6 +8,7 @@ import (
 	"net/netip"
 	"time"
 
+	"classtally/server/internal/accesscode"
 	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/billing"
@@ -24,6 +25,8 @@ import (
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/mail"
 	"classtally/server/internal/notification"
+	"classtally/server/internal/portal"
+	"classtally/server/internal/progress"
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
@@ -63,6 +66,9 @@ func New(dependencies Dependencies) (*App, error) {
 		Logger:         dependencies.Logger,
 		TrustedProxies: dependencies.TrustedProxies,
 		Hub:            realtime.NewHub(db, clock, authService.Authenticate, dependencies.Logger),
+		AccessCodes:    accesscode.NewService(db, clock, dependencies.Auth.CodeKey),
+		Progress:       progress.NewService(db, clock),
+		Portal:         portal.NewService(db, clock),
 		Notifications:  notification.NewService(db, clock, dependencies.Push, dependencies.Logger),
 
 		Auth:       authService,

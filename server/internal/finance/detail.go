@@ -8,29 +8,35 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/access"
+	"classtally/server/internal/database"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/problem"
 )
 
 // GetPayment returns a payment with what it settles now, its split and its refunds.
-func (s *Service) GetPayment(ctx context.Context, paymentID uuid.UUID) (detail api.PaymentDetail, err error) {
+func (s *Service) GetPayment(ctx context.Context, paymentID uuid.UUID) (api.PaymentDetail, error) {
 	admin, err := access.RequireAdmin(ctx)
 	if err != nil {
-		return detail, err
+		return api.PaymentDetail{}, err
 	}
-	err = s.db.RunInSnapshot(ctx, func(queries *store.Queries) error {
-		row, err := queries.GetPaymentDetail(ctx, store.GetPaymentDetailParams{CourseID: admin.Course.ID, ID: paymentID})
+	return LoadPayment(ctx, s.db, admin.Course, paymentID)
+}
+
+// LoadPayment returns the detail of a payment of course. It does not authorize.
+func LoadPayment(ctx context.Context, db *database.DB, course access.Course, paymentID uuid.UUID) (detail api.PaymentDetail, err error) {
+	err = db.RunInSnapshot(ctx, func(queries *store.Queries) error {
+		row, err := queries.GetPaymentDetail(ctx, store.GetPaymentDetailParams{CourseID: course.ID, ID: paymentID})
 		if err != nil {
 			return problem.NotFoundIfNoRows(err, "payment")
 		}
-		detail = toPaymentDetail(row, admin.Course)
-		if detail.Allocations, err = listAllocations(ctx, queries, admin.Course.ID, paymentID); err != nil {
+		detail = toPaymentDetail(row, course)
+		if detail.Allocations, err = listAllocations(ctx, queries, course.ID, paymentID); err != nil {
 			return err
 		}
-		if detail.Refunds, err = listPaymentRefunds(ctx, queries, admin.Course.ID, paymentID); err != nil {
+		if detail.Refunds, err = listPaymentRefunds(ctx, queries, course.ID, paymentID); err != nil {
 			return err
 		}
-		detail.Splits, err = listSplitLines(ctx, queries, admin.Course.ID, paymentID)
+		detail.Splits, err = listSplitLines(ctx, queries, course.ID, paymentID)
 		return err
 	})
 	return detail, err

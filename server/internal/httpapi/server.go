@@ -8,6 +8,7 @@ import (
 	"net/netip"
 
 	"classtally/server/api"
+	"classtally/server/internal/accesscode"
 	"classtally/server/internal/activity"
 	"classtally/server/internal/auth"
 	"classtally/server/internal/billing"
@@ -20,6 +21,8 @@ import (
 	"classtally/server/internal/importer"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/notification"
+	"classtally/server/internal/portal"
+	"classtally/server/internal/progress"
 	"classtally/server/internal/realtime"
 	"classtally/server/internal/report"
 	"classtally/server/internal/salary"
@@ -36,6 +39,9 @@ type Server struct {
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 	Hub            *realtime.Hub
+	AccessCodes    *accesscode.Service
+	Progress       *progress.Service
+	Portal         *portal.Service
 	Notifications  *notification.Service
 
 	Auth       *auth.Service
