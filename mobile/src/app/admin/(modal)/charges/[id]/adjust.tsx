@@ -1,0 +1,1 @@
+export { AdjustChargeScreen as default } from '@/components/charges/AdjustChargeScreen';

@@ -1,0 +1,1 @@
+export { WriteOffScreen as default } from '@/components/charges/WriteOffScreen';

@@ -1,0 +1,1 @@
+export { EnrollmentDatesScreen as default } from '@/components/enrollments/EnrollmentDatesScreen';

@@ -1,0 +1,1 @@
+export { ArchiveStudentScreen as default } from '@/components/students/ArchiveStudentScreen';

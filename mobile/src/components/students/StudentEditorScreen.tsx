@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import type { NamedReference, StudentDetail } from '@/api/schema';
+import { CorrectionPreview } from '@/components/charges/CorrectionPreview';
+import { FormScreen, navigateBack, useToast } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+import { useGroupOptions } from '@/hooks/useGroups';
+import { useMoney } from '@/hooks/useMoney';
+import { useStudentSave } from '@/hooks/useStudentSave';
+import { useStudent } from '@/hooks/useStudents';
+import { createJoinChoice } from '@/utils/enrollmentChoice';
+
+import { EditorLoader } from './EditorLoader';
+import { StudentContactFields } from './StudentContactFields';
+import { StudentDiscountFields } from './StudentDiscountFields';
+import {
+  affectsLedger,
+  buildLedgerChanges,
+  createStudentValues,
+  type ParsedStudent,
+  studentSchema,
+} from './studentForm';
+import { StudentFreezeFields } from './StudentFreezeFields';
+import { StudentGroupFields } from './StudentGroupFields';
+
+export function NewStudentScreen(): ReactElement {
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
+  const groupsQuery = useGroupOptions();
+  if (!groupId) return <StudentForm />;
+  return (
+    <EditorLoader title="New student" query={groupsQuery}>
+      {(groups) => <StudentForm initialGroup={groups.find(({ id }) => id === groupId)} />}
+    </EditorLoader>
+  );
+}
+
+export function EditStudentScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <EditorLoader title="Edit student" query={useStudent(id)}>
+      {(student) => <StudentForm loadedStudent={student} />}
+    </EditorLoader>
+  );
+}
+
+interface StudentFormProps {
+  loadedStudent?: StudentDetail;
+  initialGroup?: NamedReference;
+}
+
+function StudentForm({ loadedStudent, initialGroup }: StudentFormProps): ReactElement {
+  // The form edits the student as first loaded, so that another admin's save is a conflict.
+  const [student] = useState(loadedStudent);
+  const { currency } = useMoney();
+  const today = useToday();
+  const toast = useToast();
+  const form = useForm({
+    resolver: zodResolver(studentSchema),
+    defaultValues: {
+      ...createStudentValues(student),
+      pendingJoins: initialGroup ? [{ ...createJoinChoice(today), group: initialGroup }] : [],
+    },
+  });
+  const { control } = form;
+  const changes = useWatch({
+    control,
+    compute: (values) => buildLedgerChanges(values, student, currency),
+  });
+  const needsPreview = changes !== undefined && affectsLedger(changes, student);
+  const { change, saveStudent } = useStudentSave({
+    student,
+    changes,
+    needsPreview,
+    getContact: () => {
+      const { fullName, phone, parentName, parentPhone } = form.getValues();
+      return { fullName, phone, parentName, parentPhone };
+    },
+  });
+
+  const submit = async ({ fullName }: ParsedStudent): Promise<boolean> => {
+    const saved = await saveStudent();
+    if (!saved) return false;
+    toast.showSuccess(student ? 'Student saved' : `${fullName} added`);
+    if (student) navigateBack();
+    else router.replace(`/admin/students/${saved.id}`);
+    return true;
+  };
+
+  return (
+    <FormScreen
+      title={student ? 'Edit student' : 'New student'}
+      form={form}
+      submitLabel="Save student"
+      isSubmitDisabled={needsPreview && !change.canSave}
+      onSubmit={submit}
+    >
+      <StudentContactFields control={control} isNew={!student} />
+      <StudentDiscountFields control={control} student={student} />
+      {student?.isActive !== false && <StudentGroupFields control={control} student={student} />}
+      <StudentFreezeFields control={control} student={student} />
+      <CorrectionPreview change={change} />
+    </FormScreen>
+  );
+}

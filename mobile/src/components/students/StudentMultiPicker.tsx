@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+
+import type { NamedReference, StudentSummary } from '@/api/schema';
+import { Avatar, Button, ChoiceRow } from '@/components/ui';
+import { formatCount } from '@/utils/text';
+
+import { describeStudentGroups } from './StudentRow';
+import { StudentSearchSheet, type StudentSheetProps } from './StudentSearchSheet';
+
+/** The discount is absent for a student who came in through `selected`. */
+export type PickedStudent = NamedReference & { discountBasisPoints?: number };
+
+interface StudentMultiPickerProps extends StudentSheetProps {
+  /** The students who are ticked each time the sheet opens. */
+  selected?: readonly PickedStudent[];
+  onConfirm: (students: PickedStudent[]) => void;
+}
+
+/** A sheet for choosing several students. It closes on confirmation. */
+export function StudentMultiPicker({
+  selected = [],
+  onConfirm,
+  title = 'Choose students',
+  ...sheetProps
+}: StudentMultiPickerProps): ReactElement {
+  const [picked, setPicked] = useState([...selected]);
+  const [wasOpen, setWasOpen] = useState(sheetProps.isOpen);
+  if (wasOpen !== sheetProps.isOpen) {
+    setWasOpen(sheetProps.isOpen);
+    if (sheetProps.isOpen) setPicked([...selected]);
+  }
+
+  const isPicked = (id: string): boolean => picked.some((student) => student.id === id);
+  const toggleStudent = ({ id, fullName, discountBasisPoints }: StudentSummary): void =>
+    setPicked(
+      isPicked(id)
+        ? picked.filter((student) => student.id !== id)
+        : [...picked, { id, name: fullName, discountBasisPoints }],
+    );
+
+  return (
+    <StudentSearchSheet
+      {...sheetProps}
+      title={title}
+      renderStudent={(student) => (
+        <ChoiceRow
+          kind="checkbox"
+          leading={<Avatar name={student.fullName} />}
+          title={student.fullName}
+          subtitle={describeStudentGroups(student)}
+          isSelected={isPicked(student.id)}
+          onPress={() => toggleStudent(student)}
+        />
+      )}
+      footer={
+        <Button
+          label={picked.length > 0 ? `Choose ${formatCount(picked.length, 'student')}` : 'Done'}
+          onPress={() => {
+            sheetProps.onClose();
+            onConfirm(picked);
+          }}
+        />
+      }
+    />
+  );
+}

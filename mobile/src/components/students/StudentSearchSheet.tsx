@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { flattenPages } from '@/api/paging';
+import type { StudentSummary } from '@/api/schema';
+import { EmptyState, ListSheet } from '@/components/ui';
+import { useStudentSearch } from '@/hooks/useStudents';
+
+export interface StudentSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  excludedIds?: readonly string[];
+  includesArchived?: boolean;
+}
+
+interface StudentSearchSheetProps extends StudentSheetProps {
+  renderStudent: (student: StudentSummary) => ReactElement;
+  footer?: ReactNode;
+}
+
+/** The searchable list that both student pickers show. */
+export function StudentSearchSheet({
+  title = 'Choose a student',
+  excludedIds = [],
+  includesArchived = false,
+  renderStudent,
+  ...sheetProps
+}: StudentSearchSheetProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [wasOpen, setWasOpen] = useState(sheetProps.isOpen);
+  if (wasOpen !== sheetProps.isOpen) {
+    setWasOpen(sheetProps.isOpen);
+    if (sheetProps.isOpen) setSearchText('');
+  }
+  const query = useStudentSearch({
+    searchText,
+    filter: includesArchived ? 'all' : 'active',
+    isEnabled: sheetProps.isOpen,
+  });
+
+  return (
+    <ListSheet
+      {...sheetProps}
+      title={title}
+      query={query}
+      items={flattenPages(query.data)?.filter(({ id }) => !excludedIds.includes(id))}
+      keyExtractor={({ id }) => id}
+      renderItem={renderStudent}
+      search={{
+        value: searchText,
+        onChangeText: setSearchText,
+        placeholder: 'Search by name or phone',
+      }}
+      empty={
+        searchText ? (
+          <EmptyState icon="search" title="No matches" message="Try another name or number." />
+        ) : (
+          <EmptyState
+            icon="people"
+            title="No students to choose"
+            message="Add students from the Students tab."
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { MonthPricing, MonthPricingMode } from '@/api/schema';
+
+import { getMonthOf, shiftDate } from './calendar';
+import { type Currency, formatAmountInput, parseAmount } from './money';
+
+/** How a first or last month is charged, as entered. */
+export interface PricingChoice {
+  mode: MonthPricingMode;
+  amountText: string;
+}
+
+export interface JoinChoice {
+  startDate: string;
+  /** Empty for the default. It applies only to a start in an earlier month. */
+  firstBillingMonth: string;
+  pricing: PricingChoice;
+}
+
+export interface LeaveChoice {
+  endDate: string;
+  pricing: PricingChoice;
+}
+
+export interface JoinTerms {
+  startDate: string;
+  firstBillingMonth?: string;
+  pricing: MonthPricing;
+}
+
+export const proratedChoice: PricingChoice = { mode: 'prorated', amountText: '' };
+
+export function createJoinChoice(today: string): JoinChoice {
+  return { startDate: today, firstBillingMonth: '', pricing: proratedChoice };
+}
+
+/** A student who has not started yet leaves by withdrawing, which ends the day before the start. */
+export function createLeaveChoice(startDate: string, today: string): LeaveChoice {
+  return { endDate: startDate > today ? shiftDate(startDate, -1) : today, pricing: proratedChoice };
+}
+
+/** Moves the start, and drops a first billing month that would precede it. */
+export function changeStartDate(choice: JoinChoice, startDate: string): JoinChoice {
+  const isStillValid = choice.firstBillingMonth >= getMonthOf(startDate);
+  return { ...choice, startDate, firstBillingMonth: isStillValid ? choice.firstBillingMonth : '' };
+}
+
+export function toPricingChoice(
+  { mode, amountMinor }: MonthPricing,
+  currency: Currency,
+): PricingChoice {
+  return {
+    mode,
+    amountText: amountMinor === undefined ? '' : formatAmountInput(amountMinor, currency),
+  };
+}
+
+/** Returns undefined while a typed amount is invalid. */
+export function toMonthPricing(
+  { mode, amountText }: PricingChoice,
+  currency: Currency,
+): MonthPricing | undefined {
+  if (mode !== 'custom') return { mode };
+  const amountMinor = parseAmount(amountText, currency);
+  return amountMinor === undefined ? undefined : { mode, amountMinor };
+}
+
+/** Returns undefined while a typed amount is invalid. */
+export function toJoinTerms(choice: JoinChoice, currency: Currency): JoinTerms | undefined {
+  const { startDate, firstBillingMonth } = choice;
+  const pricing = toMonthPricing(choice.pricing, currency);
+  return pricing && { startDate, firstBillingMonth: firstBillingMonth || undefined, pricing };
+}
