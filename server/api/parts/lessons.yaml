@@ -232,8 +232,7 @@ components:
         topicsByGroupId:
           description: A group without a syllabus has no entry.
           type: object
-          additionalProperties:
-            { type: array, items: { $ref: '#/components/schemas/LessonTopic' } }
+          additionalProperties: { type: array, items: { $ref: '#/components/schemas/LessonTopic' } }
     LessonInput:
       type: object
       required: [groupId, date, startTime, durationMinutes, isDone]

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { LessonSyncTask } from '@/components/lessonSync/LessonSyncTask';
+import { useSession } from '@/contexts/SessionContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useProfileRefresh } from '@/hooks/useProfileRefresh';
 import { useReminderDelivery } from '@/hooks/useReminderDelivery';
@@ -9,5 +11,6 @@ export function CourseTasks(): ReactElement {
   useProfileRefresh();
   useLiveUpdates();
   useReminderDelivery();
-  return <></>;
+  const isStaff = useSession().membership !== undefined;
+  return <>{isStaff && <LessonSyncTask />}</>;
 }

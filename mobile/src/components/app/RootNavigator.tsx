@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { useSession } from '@/contexts/SessionContext';
+import { useUnsyncedLessonsWarning } from '@/hooks/useUnsyncedLessonsWarning';
 
 import { CourseTasks } from './CourseTasks';
 import { getStackOptions } from './stackOptions';
@@ -10,6 +11,7 @@ import { getStackOptions } from './stackOptions';
 /** When the stage changes, the guarded routes leave the history and `index` redirects. */
 export function RootNavigator(): ReactElement {
   const { stage, course } = useSession();
+  useUnsyncedLessonsWarning();
   return (
     <>
       <Stack screenOptions={getStackOptions}>

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { AttendanceStatus } from '@/api/schema';
+import { Icon, type IconName, Touchable } from '@/components/ui';
+import { joinClassNames } from '@/utils/text';
+
+interface AttendanceTogglesProps {
+  studentName: string;
+  value?: AttendanceStatus;
+  disabled: boolean;
+  /** Receives undefined when the selected toggle is tapped again. */
+  onChange: (status: AttendanceStatus | undefined) => void;
+}
+
+const toggles: { status: AttendanceStatus; icon: IconName; selectedClassName: string }[] = [
+  { status: 'present', icon: 'checkmark', selectedClassName: 'bg-success' },
+  { status: 'late', icon: 'time-outline', selectedClassName: 'bg-warning' },
+  { status: 'absent', icon: 'close', selectedClassName: 'bg-danger' },
+];
+
+export function AttendanceToggles({
+  studentName,
+  value,
+  disabled,
+  onChange,
+}: AttendanceTogglesProps): ReactElement {
+  return (
+    <View accessibilityRole="radiogroup" className="flex-row gap-1">
+      {toggles.map(({ status, icon, selectedClassName }) => {
+        const isSelected = status === value;
+        return (
+          <Touchable
+            key={status}
+            haptic
+            disabled={disabled}
+            accessibilityRole="radio"
+            accessibilityLabel={`${studentName} ${status}`}
+            aria-checked={isSelected}
+            onPress={() => onChange(isSelected ? undefined : status)}
+            className={joinClassNames(
+              'h-11 w-11 items-center justify-center rounded-tile',
+              isSelected ? selectedClassName : 'bg-surface',
+              disabled && !isSelected && 'opacity-30',
+            )}
+          >
+            <Icon name={icon} color={isSelected ? 'onTone' : 'muted'} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

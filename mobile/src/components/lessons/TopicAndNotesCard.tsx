@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import type { LessonDetail, LessonTopic } from '@/api/schema';
+import { IconTile, ListCard, ListRow, OptionSheet, Text, useDisclosure } from '@/components/ui';
+import type { LessonChanges } from '@/hooks/useLessonChanges';
+import { suggestNextTopic } from '@/utils/lessons';
+import { joinDetails } from '@/utils/text';
+
+import { NotesSheet } from './NotesSheet';
+
+const NO_TOPIC = 'none';
+
+interface TopicAndNotesCardProps {
+  lesson: LessonDetail;
+  topics: LessonTopic[];
+  isEditable: boolean;
+  changes: LessonChanges;
+}
+
+export function TopicAndNotesCard({
+  lesson,
+  topics,
+  isEditable,
+  changes,
+}: TopicAndNotesCardProps): ReactElement {
+  const topicSheet = useDisclosure();
+  const notesSheet = useDisclosure();
+  const topic = topics.find(({ id }) => id === lesson.topicId);
+  const suggestedTopic = suggestNextTopic(topics);
+  const canChooseTopic = isEditable && topics.length > 0;
+
+  const describeTopic = (): string => {
+    if (topic) return `Topic ${topics.indexOf(topic) + 1} of ${topics.length}`;
+    if (topics.length === 0) return 'This group has no syllabus yet';
+    return isEditable && suggestedTopic ? `Next up: ${suggestedTopic.title}` : '';
+  };
+  const topicOptions = topics.map((option, index) => ({
+    value: option.id,
+    label: option.title,
+    description: joinDetails(
+      `Topic ${index + 1}`,
+      option.isCovered && 'Covered',
+      option === suggestedTopic && 'Next up',
+    ),
+  }));
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={topic?.title ?? 'No topic'}
+          subtitle={describeTopic()}
+          leading={<IconTile icon="book-outline" tone="accent" />}
+          onPress={canChooseTopic ? topicSheet.open : undefined}
+          trailing={
+            canChooseTopic && (
+              <Text variant="captionStrong" color="accent">
+                {topic ? 'Change' : 'Choose'}
+              </Text>
+            )
+          }
+        />
+        <ListRow
+          title="Notes"
+          subtitle={lesson.notes || (isEditable ? 'Add a note for this lesson' : 'No notes')}
+          leading={<IconTile icon="create-outline" tone="info" />}
+          onPress={isEditable || lesson.notes ? notesSheet.open : undefined}
+          hasChevron={isEditable || lesson.notes !== ''}
+        />
+      </ListCard>
+      <OptionSheet
+        isOpen={topicSheet.isOpen}
+        onClose={topicSheet.close}
+        title="Topic covered"
+        options={[{ value: NO_TOPIC, label: 'No topic' }, ...topicOptions]}
+        value={topic?.id ?? NO_TOPIC}
+        onSelect={(value) => changes.setTopic(value === NO_TOPIC ? undefined : value)}
+      />
+      <NotesSheet
+        isOpen={notesSheet.isOpen}
+        onClose={notesSheet.close}
+        notes={lesson.notes}
+        onSave={isEditable ? changes.setNotes : undefined}
+      />
+    </>
+  );
+}
