@@ -1,4 +1,32 @@
 paths:
+  /students/{id}/statement/export:
+    post:
+      operationId: exportStatement
+      summary: Returns a student's statement as a file to hand to the family, so without staff notes.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DocumentInput' }
+      responses:
+        '200': { $ref: '#/components/responses/DocumentFile' }
+        default: { $ref: '#/components/responses/Problem' }
+  /portal/students/{id}/statement/export:
+    post:
+      operationId: exportPortalStatement
+      summary: Returns the statement of a student linked to the caller's access code, as a file.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DocumentInput' }
+      responses:
+        '200': { $ref: '#/components/responses/DocumentFile' }
+        default: { $ref: '#/components/responses/Problem' }
   /salaries/{id}/payslip:
     post:
       operationId: exportPayslip

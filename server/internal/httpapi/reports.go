@@ -19,6 +19,16 @@ func (s *Server) ExportReport(ctx context.Context, request api.ExportReportReque
 	return api.ExportReport200ApplicationResponse{DocumentFileApplicationResponse: toFileResponse(file)}, err
 }
 
+func (s *Server) ExportStatement(ctx context.Context, request api.ExportStatementRequestObject) (api.ExportStatementResponseObject, error) {
+	file, err := s.Reports.ExportStatement(ctx, request.ID, *request.Body)
+	return api.ExportStatement200ApplicationResponse{DocumentFileApplicationResponse: toFileResponse(file)}, err
+}
+
+func (s *Server) ExportPortalStatement(ctx context.Context, request api.ExportPortalStatementRequestObject) (api.ExportPortalStatementResponseObject, error) {
+	file, err := s.Reports.ExportPortalStatement(ctx, request.ID, *request.Body)
+	return api.ExportPortalStatement200ApplicationResponse{DocumentFileApplicationResponse: toFileResponse(file)}, err
+}
+
 func (s *Server) ExportPayslip(ctx context.Context, request api.ExportPayslipRequestObject) (api.ExportPayslipResponseObject, error) {
 	file, err := s.Reports.ExportPayslip(ctx, request.ID, *request.Body)
 	return api.ExportPayslip200ApplicationResponse{DocumentFileApplicationResponse: toFileResponse(file)}, err
