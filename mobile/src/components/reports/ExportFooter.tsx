@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import type { DocumentFormat } from '@/api/schema';
+import { Banner, Button, Text } from '@/components/ui';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useReportExport, type ReportSelection } from '@/hooks/useReports';
+
+const formatLabels: Record<DocumentFormat, string> = { pdf: 'PDF', xlsx: 'Excel file' };
+
+export function ExportFooter({ selection }: { selection: ReportSelection }): ReactElement {
+  const { exportReport, cancelExport, activeFormat, errorMessage } = useReportExport(selection);
+  const { colors } = useTheme();
+
+  if (activeFormat) {
+    const status = `Preparing the ${formatLabels[activeFormat]}…`;
+    return (
+      <View className="min-h-[52px] flex-row items-center gap-4">
+        <View className="flex-1 gap-2">
+          <Text variant="label" accessibilityLiveRegion="polite">
+            {status}
+          </Text>
+          <View className="h-1.5">
+            <ProgressBar
+              indeterminate
+              accessibilityLabel={status}
+              color={colors.accentText}
+              style={{ height: 6, borderRadius: 3, backgroundColor: colors.surface }}
+            />
+          </View>
+        </View>
+        <Button label="Cancel" variant="secondary" size="small" onPress={cancelExport} />
+      </View>
+    );
+  }
+  return (
+    <>
+      {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
+      <View className="flex-row gap-3">
+        <Button
+          label="Excel"
+          accessibilityLabel="Export as Excel"
+          icon="grid-outline"
+          variant="secondary"
+          onPress={() => exportReport('xlsx')}
+        />
+        <Button
+          label="Export PDF"
+          accessibilityLabel="Export as PDF"
+          icon="share-outline"
+          className="flex-1"
+          onPress={() => exportReport('pdf')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ReportType } from '@/api/schema';
+import { Icon, IconTile, SegmentedControl, Text, Touchable } from '@/components/ui';
+
+import type { ReportDefinition } from './reportTypes';
+
+interface ReportTypeTabsProps {
+  reports: readonly ReportDefinition[];
+  value: ReportType;
+  onChange: (type: ReportType) => void;
+}
+
+const maxSegmentCount = 3;
+
+export function ReportTypeTabs({ reports, value, onChange }: ReportTypeTabsProps): ReactElement {
+  if (reports.length <= maxSegmentCount) {
+    const options = reports.map(({ type, label }) => ({ value: type, label }));
+    return <SegmentedControl options={options} value={value} onChange={onChange} />;
+  }
+  return (
+    <View accessibilityRole="tablist" className="flex-row flex-wrap gap-y-2">
+      {reports.map(({ type, label, icon, tone }) => {
+        const isSelected = type === value;
+        return (
+          <Touchable
+            key={type}
+            haptic
+            accessibilityRole="tab"
+            accessibilityLabel={label}
+            aria-selected={isSelected}
+            onPress={() => onChange(type)}
+            className="min-w-[17%] grow items-center gap-1"
+          >
+            {isSelected ? (
+              <View className="h-11 w-11 items-center justify-center rounded-[14px] bg-accent">
+                <Icon name={icon} size={22} color="onAccent" />
+              </View>
+            ) : (
+              <IconTile icon={icon} tone={tone} size={44} />
+            )}
+            <Text variant="micro" color={isSelected ? 'text' : 'muted'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
