@@ -641,6 +641,40 @@ paths:
           description: The reminder is recorded.
         default:
           $ref: "#/components/responses/Problem"
+  /students/{id}/statement/export:
+    post:
+      operationId: exportStatement
+      summary: Returns a student's statement as a file to hand to the family, so without staff notes.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/DocumentFile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portal/students/{id}/statement/export:
+    post:
+      operationId: exportPortalStatement
+      summary: Returns the statement of a student linked to the caller's access code, as a file.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentInput"
+      responses:
+        "200":
+          $ref: "#/components/responses/DocumentFile"
+        default:
+          $ref: "#/components/responses/Problem"
   /salaries/{id}/payslip:
     post:
       operationId: exportPayslip
