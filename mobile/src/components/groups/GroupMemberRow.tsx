@@ -6,7 +6,6 @@ import { Avatar, Badge, ListRow } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useMoney';
 import { formatShortDate } from '@/utils/dates';
-import { describeBalance } from '@/utils/money';
 import { formatPercent } from '@/utils/percent';
 import { joinDetails } from '@/utils/text';
 
@@ -17,10 +16,10 @@ function describeDates({ startDate, endDate }: GroupMember, today: string): stri
 }
 
 export function GroupMemberRow({ member }: { member: GroupMember }): ReactElement {
-  const { currency } = useMoney();
+  const { describeBalance } = useMoney();
   const today = useToday();
   const { student, discountBasisPoints, balanceMinor, isFrozen } = member;
-  const { amount, word, tone } = describeBalance(balanceMinor, currency);
+  const { amount, word, tone } = describeBalance(balanceMinor);
   return (
     <ListRow
       leading={<Avatar name={student.name} />}

@@ -4,15 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Teacher } from '@/api/schema';
-import {
-  FormScreen,
-  MonthField,
-  QueryView,
-  Screen,
-  SkeletonList,
-  useConfirm,
-  useToast,
-} from '@/components/ui';
+import { EditorLoader } from '@/components/students/EditorLoader';
+import { FormScreen, MonthField, omitCachedData, useConfirm, useToast } from '@/components/ui';
 import { useApi } from '@/contexts/SessionContext';
 import { useCurrentMonth, useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useMoney';
@@ -26,15 +19,10 @@ import { createTeacherSchema, getTeacherValues, type TeacherFormResult } from '.
 const title = 'Edit teacher';
 
 export function EditTeacherScreen({ membershipId }: { membershipId: string }): ReactElement {
-  const query = useTeacher(membershipId);
-  // A cached teacher may have a version that the server would refuse.
-  if (query.data && query.isFetchedAfterMount) {
-    return <EditTeacherForm initialTeacher={query.data.teacher} />;
-  }
   return (
-    <Screen variant="modal" title={title}>
-      <QueryView query={query}>{() => <SkeletonList />}</QueryView>
-    </Screen>
+    <EditorLoader title={title} query={omitCachedData(useTeacher(membershipId))}>
+      {({ teacher }) => <EditTeacherForm initialTeacher={teacher} />}
+    </EditorLoader>
   );
 }
 

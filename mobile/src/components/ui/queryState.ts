@@ -19,3 +19,11 @@ export function hasBlockingError({ data, error }: QueryState): boolean {
 export function requestNextPage(query: QueryState | undefined): void {
   if (query?.hasNextPage && !query.isFetching) query.fetchNextPage?.();
 }
+
+/** Hides cached data until it is refetched. An editor must not start from an outdated version. */
+export function omitCachedData<Data>(
+  query: QueryState<Data> & { isFetchedAfterMount: boolean },
+): QueryState<Data> {
+  const { data, error, refetch, isFetchedAfterMount } = query;
+  return { data: isFetchedAfterMount ? data : undefined, error, refetch };
+}

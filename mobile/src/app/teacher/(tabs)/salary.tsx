@@ -1,0 +1,1 @@
+export { OwnSalaryScreen as default } from '@/components/salaries/OwnSalaryScreen';
