@@ -28,7 +28,7 @@ interface ImportReviewStepProps extends ImportStepProps {
 // In the order in which they need the admin's attention.
 const categories: { value: ReviewCategory; label: string }[] = [
   { value: 'invalid', label: 'Errors' },
-  { value: 'duplicate', label: 'Likely duplicates' },
+  { value: 'duplicate', label: 'Duplicates' },
   { value: 'student', label: 'New' },
   { value: 'skipped', label: 'Skipped' },
 ];
@@ -100,7 +100,7 @@ export function ImportReviewStep({
             <Banner
               tone="danger"
               message={`${invalidRows} can't be imported`}
-              action={{ label: 'Choose again', onPress: onPickFile }}
+              action={{ label: 'Change file', onPress: onPickFile }}
             />
           )}
           <ChipRow>

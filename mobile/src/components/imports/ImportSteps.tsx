@@ -61,6 +61,11 @@ export function ImportSteps({ source, onPickFile, onDiscardFile }: ImportStepsPr
           tone="danger"
           title="This file can't be imported"
           message={getErrorMessage(query.error)}
+          secondaryAction={
+            options.sheetName
+              ? { label: 'Choose another sheet', onPress: () => setOptions({}) }
+              : undefined
+          }
         />
       </Screen>
     );
