@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { LessonSummary } from '@/api/schema';
-import { ListRow, Text } from '@/components/ui';
-import { formatDuration } from '@/utils/dates';
+import { ListRow } from '@/components/ui';
+
+import { LessonTime } from './LessonTime';
 
 interface LessonRowLayoutProps {
   lesson: LessonSummary;
@@ -29,12 +29,11 @@ export function LessonRowLayout({
       trailing={trailing}
       onPress={() => router.push(`/staff/lessons/${lesson.id}`)}
       leading={
-        <View className="min-w-[46px]">
-          <Text variant="strong" color={isCancelled ? 'muted' : 'text'}>
-            {lesson.startTime}
-          </Text>
-          <Text variant="caption">{formatDuration(lesson.durationMinutes)}</Text>
-        </View>
+        <LessonTime
+          startTime={lesson.startTime}
+          durationMinutes={lesson.durationMinutes}
+          isMuted={isCancelled}
+        />
       }
     />
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,16 +9,13 @@ import {
   Screen,
   SkeletonCard,
   SkeletonList,
-  useToast,
 } from '@/components/ui';
-import { useServices } from '@/contexts/ServicesContext';
-import { useCourse } from '@/hooks/useCourse';
 import { usePayment } from '@/hooks/usePayments';
-import { buildReceiptHtml } from '@/services/receiptHtml';
 
 import { PaymentCorrectionMenu } from './PaymentCorrectionMenu';
 import { ReceiptContent } from './ReceiptContent';
-import { createReceiptDocument, getReceiptTitle } from './receiptDocument';
+import { getReceiptTitle } from './receiptDocument';
+import { ShareReceiptButton } from './ShareReceiptButton';
 
 interface ReceiptScreenProps {
   paymentId: string;
@@ -62,28 +58,9 @@ interface ReceiptButtonsProps {
 }
 
 function ReceiptButtons({ payment, hasDoneButton }: ReceiptButtonsProps): ReactElement {
-  const course = useCourse();
-  const { printing } = useServices();
-  const toast = useToast();
-  const sharing = useMutation({
-    meta: { readOnly: true },
-    mutationFn: () =>
-      printing.shareHtmlAsPdf({
-        fileName: `receipt-${payment.receiptNumber}.pdf`,
-        html: buildReceiptHtml(createReceiptDocument(payment, course)),
-      }),
-    onError: () => toast.showError("Couldn't create the PDF. Please try again."),
-  });
   return (
     <View className="flex-row gap-3">
-      <Button
-        label="Share receipt"
-        icon="share-outline"
-        variant={hasDoneButton ? 'secondary' : 'primary'}
-        className="grow"
-        isLoading={sharing.isPending}
-        onPress={() => sharing.mutate()}
-      />
+      <ShareReceiptButton payment={payment} variant={hasDoneButton ? 'secondary' : 'primary'} />
       {hasDoneButton && <Button label="Done" className="grow" onPress={navigateBack} />}
     </View>
   );

@@ -1,9 +1,11 @@
-import type { Course, PaymentDetail } from '@/api/schema';
+import type { Course, PaymentDetail, PortalReceipt } from '@/api/schema';
 import type { ReceiptDocument } from '@/services/receiptHtml';
 import { formatDate, formatMonth } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { paymentMethodLabels } from '@/utils/paymentMethods';
 import { joinDetails } from '@/utils/text';
+
+export type PrintablePayment = PaymentDetail | PortalReceipt;
 
 export function getReceiptTitle({ receiptNumber }: { receiptNumber?: number }): string {
   return receiptNumber === undefined ? 'Opening credit' : `Receipt ${receiptNumber}`;
@@ -11,7 +13,7 @@ export function getReceiptTitle({ receiptNumber }: { receiptNumber?: number }): 
 
 /** The receipt for the payer. It leaves out the split and whatever staff wrote. */
 export function createReceiptDocument(
-  payment: PaymentDetail,
+  payment: PrintablePayment,
   course: Pick<Course, 'name' | 'currency'>,
 ): ReceiptDocument {
   const formatAmount = (amountMinor: number): string =>

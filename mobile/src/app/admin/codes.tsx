@@ -1,0 +1,1 @@
+export { AccessCodesScreen as default } from '@/components/codes/AccessCodesScreen';

@@ -1,0 +1,25 @@
+import type { AccessCodeKind } from '@/api/schema';
+
+export const accessCodeLength = 8;
+
+export const accessCodeKindLabels: Record<AccessCodeKind, string> = {
+  student: 'Student code',
+  parent: 'Parent code',
+};
+
+const linkedCodePattern = /[?&]code=([A-Z0-9]{8})/;
+const formattedCodePattern = /\b[A-Z0-9]{4}-[A-Z0-9]{4}\b/;
+
+/** Returns the code in typed or pasted `text`, which may be a whole shared message. */
+export function extractAccessCode(text: string): string {
+  const embeddedCode = linkedCodePattern.exec(text)?.[1] ?? formattedCodePattern.exec(text)?.[0];
+  return (embeddedCode ?? text)
+    .replace(/[^a-z0-9]/gi, '')
+    .toUpperCase()
+    .slice(0, accessCodeLength);
+}
+
+/** "ABCD-EFGH". */
+export function formatAccessCode(code: string): string {
+  return `${code.slice(0, accessCodeLength / 2)}-${code.slice(accessCodeLength / 2)}`;
+}
