@@ -136,3 +136,13 @@ func TestVerifyLedgerFindsEachCorruption(t *testing.T) {
 		})
 	}
 }
+
+func TestPreviewBeforeTheJobRefersToChargesThatExist(t *testing.T) {
+	t.Parallel()
+	f, _ := createPaidMonth(t)
+	f.SetTime("2027-04-01T00:00:01Z")
+
+	preview := f.postCorrection("students", f.studentID, "freeze", apitest.JSON{"month": "2027-04", "dryRun": true})
+
+	assert.Equal(t, f.listCharges()[0].ID, preview.Charges[0].Charge.ID)
+}

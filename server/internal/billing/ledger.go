@@ -41,8 +41,10 @@ type Ledger struct {
 // pendingWork is what the changes since Begin leave for Finish.
 type pendingWork struct {
 	totals totalChanges
-	// unsettledStudents may have credit beside an unpaid charge, or an outdated carried flag.
+	// unsettledStudents may have credit beside an unpaid charge.
 	unsettledStudents map[uuid.UUID]bool
+	// staleCarryStudents may have a charge whose carried_from_frozen is out of date.
+	staleCarryStudents map[uuid.UUID]bool
 	// staleSplits holds the payments whose split must be computed again. The value is the refund
 	// that took from the payment, if one did.
 	staleSplits map[uuid.UUID]*store.Refund
@@ -55,10 +57,11 @@ type pendingWork struct {
 
 func newPendingWork() pendingWork {
 	return pendingWork{
-		totals:            newTotalChanges(),
-		unsettledStudents: map[uuid.UUID]bool{},
-		staleSplits:       map[uuid.UUID]*store.Refund{},
-		chargesBefore:     map[uuid.UUID]*store.Charge{},
+		totals:             newTotalChanges(),
+		unsettledStudents:  map[uuid.UUID]bool{},
+		staleCarryStudents: map[uuid.UUID]bool{},
+		staleSplits:        map[uuid.UUID]*store.Refund{},
+		chargesBefore:      map[uuid.UUID]*store.Charge{},
 	}
 }
 
@@ -115,28 +118,48 @@ func (l *Ledger) Finish(ctx context.Context) error {
 	return nil
 }
 
-// RunOrPreview runs operation in a transaction, which is rolled back when isDryRun is true.
-func RunOrPreview(ctx context.Context, db *database.DB, isDryRun bool, operation func(queries *store.Queries) error) error {
-	if isDryRun {
-		return db.RunInDryRun(ctx, operation)
+// RunOrPreview runs operation in a transaction, which is rolled back when isDryRun is true. Due
+// charges are committed before a dry run, so that its result refers to charges that exist.
+func RunOrPreview(ctx context.Context, db *database.DB, course access.Course, now time.Time, isDryRun bool, operation func(queries *store.Queries) error) error {
+	if !isDryRun {
+		return db.RunInTransaction(ctx, operation)
 	}
-	return db.RunInTransaction(ctx, operation)
+	postedMonth, err := db.GetPostedMonth(ctx, course.ID)
+	if err == nil {
+		err = commitDueCharges(ctx, db, course, postedMonth, now)
+	}
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return err
+	}
+	return db.RunInDryRun(ctx, operation)
+}
+
+// commitDueCharges takes the ledger's lock only when a month has begun since postedMonth.
+func commitDueCharges(ctx context.Context, db *database.DB, course access.Course, postedMonth calendar.Month, now time.Time) error {
+	if !postedMonth.Before(course.DateOf(now).Month()) {
+		return nil
+	}
+	return db.RunInTransaction(ctx, func(queries *store.Queries) error {
+		_, err := lockLedger(ctx, queries, course, now)
+		return err
+	})
 }
 
 // markUnsettled makes Finish settle the student and increment their ledger version.
 func (l *Ledger) markUnsettled(studentID uuid.UUID) {
 	l.pending.unsettledStudents[studentID] = true
+	l.pending.staleCarryStudents[studentID] = true
 	l.pending.totals.addBalance(studentID, 0)
 }
 
 func (l *Ledger) refreshCarriedCharges(ctx context.Context) error {
-	if len(l.pending.unsettledStudents) == 0 {
+	if len(l.pending.staleCarryStudents) == 0 {
 		return nil
 	}
 	return l.queries.RefreshCarriedCharges(ctx, store.RefreshCarriedChargesParams{
-		CourseID:          l.course.ID,
-		StudentIds:        slices.Collect(maps.Keys(l.pending.unsettledStudents)),
-		CurrentMonthStart: l.postedMonth.FirstDay(),
+		CourseID:     l.course.ID,
+		StudentIds:   slices.Collect(maps.Keys(l.pending.staleCarryStudents)),
+		CurrentMonth: l.postedMonth,
 	})
 }
 

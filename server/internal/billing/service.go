@@ -38,26 +38,27 @@ func (s *Service) PostDueCharges(ctx context.Context) error {
 	failures := []error{err}
 	for _, candidate := range candidates {
 		course, err := access.NewCourse(candidate.Course)
-		if err == nil && candidate.PostedMonth.Before(course.DateOf(now).Month()) {
-			err = s.db.RunInTransaction(ctx, func(queries *store.Queries) error {
-				_, err := lockLedger(ctx, queries, course, now)
-				return err
-			})
+		if err == nil {
+			err = commitDueCharges(ctx, s.db, course, candidate.PostedMonth, now)
 		}
 		failures = append(failures, err)
 	}
 	return errors.Join(failures...)
 }
 
-// runOnLedger runs operation on the locked ledger of the admin who calls.
+// runOnLedger runs operation, which concerns one student, on the locked ledger of the admin who calls.
 func runOnLedger[Result any](ctx context.Context, s *Service, isDryRun bool, operation func(ledger *Ledger) (Result, error)) (result Result, err error) {
 	admin, err := access.RequireAdmin(ctx)
 	if err != nil {
 		return result, err
 	}
-	err = RunOrPreview(ctx, s.db, isDryRun, func(queries *store.Queries) error {
-		ledger, err := Begin(ctx, queries, admin, s.clock.Now())
+	now := s.clock.Now()
+	err = RunOrPreview(ctx, s.db, admin.Course, now, isDryRun, func(queries *store.Queries) error {
+		ledger, err := Begin(ctx, queries, admin, now)
 		if err != nil {
+			return err
+		}
+		if err := queries.ReuseQueryPlans(ctx); err != nil {
 			return err
 		}
 		result, err = operation(ledger)

@@ -42,6 +42,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*DB, e
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
 	// Compiling a plan takes longer than running any of the server's queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		registerUUIDCodec(connection.TypeMap())
+		return nil
+	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

@@ -32,7 +32,7 @@ func (s *Service) runEditor(ctx context.Context, isDryRun bool, edit func(editor
 		return err
 	}
 	now := s.clock.Now()
-	return billing.RunOrPreview(ctx, s.db, isDryRun, func(queries *store.Queries) error {
+	return billing.RunOrPreview(ctx, s.db, admin.Course, now, isDryRun, func(queries *store.Queries) error {
 		ledger, err := billing.Begin(ctx, queries, admin, now)
 		if err != nil {
 			return err

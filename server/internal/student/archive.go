@@ -27,8 +27,9 @@ func (s *Service) setActive(ctx context.Context, studentID uuid.UUID, input api.
 	if err != nil {
 		return effect, err
 	}
-	err = billing.RunOrPreview(ctx, s.db, getOrDefault(input.DryRun, false), func(queries *store.Queries) error {
-		edit, err := beginEdit(ctx, queries, admin, s.clock.Now(), studentID, input.LedgerVersion)
+	now := s.clock.Now()
+	err = billing.RunOrPreview(ctx, s.db, admin.Course, now, getOrDefault(input.DryRun, false), func(queries *store.Queries) error {
+		edit, err := beginEdit(ctx, queries, admin, now, studentID, input.LedgerVersion)
 		if err != nil {
 			return err
 		}

@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/access"
+	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/phone"
 	"classtally/server/internal/problem"
@@ -82,7 +83,7 @@ func (s *Service) PreviewStudent(ctx context.Context, input api.StudentPreviewIn
 	if err != nil {
 		return effect, err
 	}
-	err = s.db.RunInDryRun(ctx, func(queries *store.Queries) error {
+	err = billing.RunOrPreview(ctx, s.db, admin.Course, s.clock.Now(), true, func(queries *store.Queries) error {
 		var edit *studentEdit
 		if input.StudentID == nil {
 			edit, err = beginCreation(ctx, queries, admin, s.clock.Now(), contact{fullName: "This student"})

@@ -52,14 +52,9 @@ WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[]) AND pai
 ORDER BY month, sequence_number;
 
 -- name: RefreshCarriedCharges :exec
--- The CASE spares the function call for the many students who never had a freeze.
 UPDATE charges SET carried_from_frozen = NOT carried_from_frozen
-WHERE charges.course_id = @course_id AND charges.student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
-  AND carried_from_frozen <> CASE
-      WHEN EXISTS (SELECT FROM effective_frozen_months frozen WHERE frozen.student_id = charges.student_id)
-      THEN is_charge_carried(charges.student_id, charges.group_id, charges.month, @current_month_start::date)
-      ELSE false
-  END;
+WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
+  AND month < @current_month AND carried_from_frozen <> is_charge_carried(student_id, group_id, month, @current_month);
 
 -- name: ListAllocationsOfCharges :many
 SELECT * FROM allocations WHERE course_id = @course_id AND charge_id = ANY (@charge_ids::uuid[]) ORDER BY id DESC;

@@ -30,6 +30,9 @@ WHERE course_id = @course_id AND id = @id;
 SELECT enrollment_id, month FROM frozen_months
 WHERE course_id = @course_id AND enrollment_id = ANY (@enrollment_ids::uuid[]) AND month >= @month;
 
+-- name: ListCourseFrozenMonths :many
+SELECT enrollment_id, month FROM frozen_months WHERE course_id = @course_id AND month >= @month;
+
 -- name: InsertFrozenMonths :many
 INSERT INTO frozen_months (course_id, enrollment_id, month, created_at)
 SELECT @course_id, unnest(@enrollment_ids::uuid[]), @month, @created_at

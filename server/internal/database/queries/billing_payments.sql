@@ -8,8 +8,9 @@ SELECT * FROM payments WHERE course_id = @course_id AND client_id = @client_id;
 SELECT * FROM payments WHERE course_id = @course_id AND id = ANY (@ids::uuid[]) ORDER BY sequence_number;
 
 -- name: ListPaymentsWithCredit :many
+-- With = ANY, the planner would estimate each of the monthly job's thousands of ids.
 SELECT * FROM payments
-WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[])
+WHERE course_id = @course_id AND student_id IN (SELECT unnest(@student_ids::uuid[]))
   AND voided_at IS NULL AND allocated_minor + refunded_minor < amount_minor
 ORDER BY paid_on, sequence_number;
 
