@@ -6,12 +6,12 @@ import (
 	"time"
 	_ "time/tzdata" // The server must not depend on the host's time zone database.
 
-	"github.com/bojanz/currency"
 	"github.com/google/uuid"
 
 	"classtally/server/api"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/money"
 )
 
 const secondsPerMinute = 60
@@ -55,9 +55,7 @@ func (c Course) Describe(now time.Time) api.Course {
 
 // DescribeCurrency returns the symbol and minor unit of a valid ISO 4217 code.
 func DescribeCurrency(code string) api.Currency {
-	digits, _ := currency.GetDigits(code)
-	symbol, _ := currency.GetSymbol(code, currency.NewLocale("en"))
-	return api.Currency{Code: code, Symbol: symbol, MinorUnitDigits: int(digits)}
+	return api.Currency{Code: code, Symbol: money.GetSymbol(code), MinorUnitDigits: money.GetMinorUnitDigits(code)}
 }
 
 // locations caches time.LoadLocation, which parses the zone's file on every call.

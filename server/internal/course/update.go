@@ -7,6 +7,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/access"
 	"classtally/server/internal/audit"
+	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/problem"
@@ -22,6 +23,14 @@ func (s *Service) UpdateCourse(ctx context.Context, input api.UpdateCourseJSONRe
 	now := s.clock.Now()
 	var hasMoneyRecords bool
 	err = s.db.RunInTransaction(ctx, func(queries *store.Queries) error {
+		// The ledger's lock keeps a first payment from being recorded while the currency changes.
+		ledger, err := billing.Begin(ctx, queries, admin, now)
+		if err != nil {
+			return err
+		}
+		if err := ledger.Finish(ctx); err != nil {
+			return err
+		}
 		before, err := queries.LockCourse(ctx, admin.Course.ID)
 		if err != nil {
 			return problem.NotFoundIfNoRows(err, "course")

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"fmt"
 	"net/http"
+	"slices"
+	"strings"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -18,6 +20,8 @@ type contract struct {
 	document     *openapi3.T
 	publicRoutes map[string]bool
 	uploadRoutes map[string]bool
+	// propertyNames holds the property names of all request bodies, by their foldCase form.
+	propertyNames map[string][]string
 }
 
 var loadContract = sync.OnceValues(func() (*contract, error) {
@@ -28,17 +32,43 @@ var loadContract = sync.OnceValues(func() (*contract, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}
-	loaded := &contract{document: document, publicRoutes: map[string]bool{}, uploadRoutes: map[string]bool{}}
+	loaded := &contract{document: document, publicRoutes: map[string]bool{}, uploadRoutes: map[string]bool{}, propertyNames: map[string][]string{}}
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			route := method + " " + path
 			loaded.publicRoutes[route] = operation.Security != nil && len(*operation.Security) == 0
-			loaded.uploadRoutes[route] = operation.RequestBody != nil &&
-				operation.RequestBody.Value.Content["multipart/form-data"] != nil
+			if operation.RequestBody == nil {
+				continue
+			}
+			for mediaType, content := range operation.RequestBody.Value.Content {
+				loaded.uploadRoutes[route] = mediaType == "multipart/form-data"
+				loaded.addPropertyNames(content.Schema.Value)
+			}
 		}
 	}
 	return loaded, nil
 })
+
+func (c *contract) addPropertyNames(schema *openapi3.Schema) {
+	for name, property := range schema.Properties {
+		c.propertyNames[foldCase(name)] = append(c.propertyNames[foldCase(name)], name)
+		c.addPropertyNames(property.Value)
+	}
+	for _, part := range schema.AllOf {
+		c.addPropertyNames(part.Value)
+	}
+	if schema.Items != nil {
+		c.addPropertyNames(schema.Items.Value)
+	}
+}
+
+// isMiscasedProperty reports whether key is a property's name in another letter case.
+func (c *contract) isMiscasedProperty(key string) bool {
+	names, isProperty := c.propertyNames[foldCase(key)]
+	return isProperty && !slices.Contains(names, key)
+}
+
+func foldCase(text string) string { return strings.ToLower(strings.ToUpper(text)) }
 
 func (c *contract) isPublic(request *http.Request) bool {
 	return c.publicRoutes[request.Method+" "+request.URL.EscapedPath()]

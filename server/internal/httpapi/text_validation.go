@@ -13,13 +13,14 @@ import (
 	"classtally/server/internal/problem"
 )
 
-// rejectInvalidText refuses NUL characters and invalid UTF-8, which PostgreSQL cannot store and
-// which the contract's validator lets through.
+// rejectInvalidText refuses what the contract's validator lets through: NUL characters and invalid
+// UTF-8, which PostgreSQL cannot store, and property names in the wrong letter case, which the
+// validator ignores but encoding/json would decode.
 func (s *Server) rejectInvalidText(contract *contract, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		err := checkURLText(request)
 		if err == nil && !contract.isUpload(request) {
-			err = checkBodyText(request)
+			err = checkBodyText(contract, request)
 		}
 		if err != nil {
 			s.writeError(writer, request, err)
@@ -42,7 +43,7 @@ func checkURLText(request *http.Request) error {
 }
 
 // checkBodyText reads the body, and puts it back for the next handler.
-func checkBodyText(request *http.Request) error {
+func checkBodyText(contract *contract, request *http.Request) error {
 	body, err := io.ReadAll(request.Body)
 	if err != nil {
 		return errors.Join(newMalformedError("request body is incomplete"), err)
@@ -51,17 +52,17 @@ func checkBodyText(request *http.Request) error {
 	if !utf8.Valid(body) {
 		return newMalformedError("request body is not valid UTF-8")
 	}
-	if !bytes.Contains(body, []byte(`\u0000`)) {
+	if len(body) == 0 {
 		return nil
 	}
 	var document any
 	if err := json.Unmarshal(body, &document); err != nil {
 		return newMalformedError("request body is not valid JSON")
 	}
-	return checkValueText(document, nil)
+	return checkValueText(contract, document, nil)
 }
 
-func checkValueText(value any, path []string) error {
+func checkValueText(contract *contract, value any, path []string) error {
 	switch value := value.(type) {
 	case string:
 		if !isValidText(value) {
@@ -69,13 +70,16 @@ func checkValueText(value any, path []string) error {
 		}
 	case []any:
 		for index, item := range value {
-			if err := checkValueText(item, append(path, strconv.Itoa(index))); err != nil {
+			if err := checkValueText(contract, item, append(path, strconv.Itoa(index))); err != nil {
 				return err
 			}
 		}
 	case map[string]any:
 		for key, item := range value {
-			if err := checkValueText(item, append(path, key)); err != nil {
+			if contract.isMiscasedProperty(key) {
+				return newMalformedError("property " + key + " is in the wrong letter case")
+			}
+			if err := checkValueText(contract, item, append(path, key)); err != nil {
 				return err
 			}
 		}

@@ -16,7 +16,7 @@ SELECT * FROM courses WHERE id = @id;
 SELECT * FROM courses ORDER BY id;
 
 -- name: LockCourse :one
-SELECT * FROM courses WHERE id = @id FOR UPDATE;
+SELECT * FROM courses WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: UpdateCourse :one
 UPDATE courses SET name = @name, currency = @currency, time_zone = @time_zone, version = version + 1
