@@ -4,13 +4,8 @@ import (
 	"crypto/rand"
 	"encoding/json"
 	"net/http"
-	"strings"
-	"sync"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
-	"github.com/getkin/kin-openapi/routers/gorillamux"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -63,7 +58,7 @@ func (c *Client) Do(method, path string, body any) *Response {
 	c.t.Helper()
 	response, err := c.Send(c.t.Context(), method, path, body)
 	if assert.NoError(c.t, err) {
-		assert.NoError(c.t, c.checkContract(response), "response to %s %s breaks the contract", method, path)
+		assert.NoError(c.t, response.CheckContract(c.t.Context()), "response to %s %s breaks the contract", method, path)
 	}
 	return &Response{Response: response, t: c.t}
 }
@@ -73,39 +68,6 @@ func (c *Client) Via(server *Server) *Client {
 	client := *c
 	client.BaseURL = server.URL
 	return &client
-}
-
-var loadRouter = sync.OnceValues(func() (routers.Router, error) {
-	document, err := api.GetSpec()
-	if err != nil {
-		return nil, err
-	}
-	return gorillamux.NewRouter(document)
-})
-
-func (c *Client) checkContract(response apiclient.Response) error {
-	router, err := loadRouter()
-	if err != nil {
-		return err
-	}
-	route, pathParameters, err := router.FindRoute(response.Request)
-	if err != nil && response.Status >= http.StatusBadRequest {
-		return nil
-	}
-	if err != nil {
-		return err
-	}
-	input := &openapi3filter.ResponseValidationInput{
-		RequestValidationInput: &openapi3filter.RequestValidationInput{
-			Request: response.Request, PathParams: pathParameters, Route: route,
-		},
-		Status: response.Status,
-		Header: response.Header,
-		Options: &openapi3filter.Options{
-			ExcludeResponseBody: !strings.Contains(response.Header.Get("Content-Type"), "json"),
-		},
-	}
-	return openapi3filter.ValidateResponse(c.t.Context(), input.SetBodyBytes(response.Body))
 }
 
 // RequireSuccess fails the test unless the status is 2xx.
