@@ -29,8 +29,7 @@ components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
   parameters:
-    Id:
-      { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+    Id: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
     Cursor:
       name: cursor
       in: query
