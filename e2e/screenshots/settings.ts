@@ -29,4 +29,18 @@ defineScreenshots('settings', [
     path: '/admin/course',
     steps: pressButton('Delete course'),
   },
+  { name: 'inbox', as: 'parent', path: '/inbox', arrange: ({ server }) => server.runJobs() },
+  { name: 'inbox-empty', as: (server) => server.createCourse(), path: '/inbox' },
+  {
+    name: 'notification-banner',
+    as: 'teacher',
+    path: '/teacher/today',
+    steps: ({ page }) =>
+      page.evaluate(() =>
+        globalThis.classtallyPushGateway.deliverMessage({
+          title: 'IELTS Express starts at 10:00',
+          body: 'Tuesday, 16 March · Northside School',
+        }),
+      ),
+  },
 ]);

@@ -4,7 +4,8 @@ export type Fetch = (request: Request, init?: RequestInit) => Promise<Response>;
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const SLOW_OPERATION_TIMEOUT_MS = 120_000;
-const SLOW_OPERATION_PATH_PATTERN = /\/(reports|imports?|documents)\b|pdf\b|\/course\/delete$/;
+/** Operations that transfer a file or delete a whole course. */
+const SLOW_OPERATION_PATH_PATTERN = /\/(reports|imports)\b|\/(export|payslip|delete)$/;
 
 /** Sends `request` with a timeout. Resolves with a 2xx response and rejects with an ApiError. */
 export async function sendRequest(fetch: Fetch, request: Request): Promise<Response> {
