@@ -1,3 +1,4 @@
+import { createBillingCourse } from './support/billingCourse';
 import { expect, test } from './support/fixtures';
 
 test('check 1: a new account creates a course and sees the first-group prompt', async ({
@@ -14,4 +15,28 @@ test('check 1: a new account creates a course and sees the first-group prompt', 
 
   await expect(page.getByRole('heading', { name: 'Create your first group' })).toBeVisible();
   await expect(page).toHaveURL('/admin/home');
+});
+
+test('check 6: a split is proposed by shares, must equal the payment, and saves as manual', async ({
+  page,
+  app,
+  server,
+}) => {
+  const { admin, studentId } = await createBillingCourse(server);
+  await app.signIn(admin, `/admin/payments/new?studentId=${studentId}`);
+  const saveButton = page.getByRole('button', { name: 'Save payment of $90' });
+  await expect(page.getByRole('img', { name: 'Nora Hale $63, Omar Reyes $27' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('textbox', { name: 'Split for Nora Hale' }).fill('50');
+  await page.getByRole('textbox', { name: 'Split for Omar Reyes' }).fill('30');
+  await expect(page.getByText('Split must equal payment')).toBeVisible();
+  await expect(saveButton).toBeDisabled();
+
+  await page.getByRole('textbox', { name: 'Split for Nora Hale' }).fill('60');
+  const response = page.waitForResponse(`${server.url}/payments`);
+  await saveButton.click();
+
+  expect(await (await response).json()).toMatchObject({ manual: true });
+  await expect(page.getByRole('img', { name: 'Nora Hale $60, Omar Reyes $30' })).toBeVisible();
 });
