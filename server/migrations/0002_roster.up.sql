@@ -97,7 +97,8 @@ CREATE TABLE students (
     ) STORED,
     UNIQUE (course_id, id)
 );
-CREATE INDEX students_name_index ON students (course_id, active, sort_name, id);
+CREATE INDEX students_name_index ON students (course_id, sort_name, id) INCLUDE (active);
+CREATE INDEX students_active_index ON students (course_id, active);
 CREATE INDEX students_search_index ON students USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE enrollments (

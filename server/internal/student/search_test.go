@@ -109,3 +109,20 @@ func TestSummaryShowsGroupsAndACurrentFreeze(t *testing.T) {
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, api.StudentSummary{ID: member.ID, FullName: "Bella", GroupNames: []string{"German A1"}, IsActive: true, IsFrozen: true}, page.Items[0])
 }
+
+func TestSearchResultsAreFilteredCountedAndPaged(t *testing.T) {
+	t.Parallel()
+	course := apitest.CreateTestCourse(t)
+	groupID := course.CreateGroup(apitest.GroupFixture{FeeMinor: 10000})
+	for _, name := range []string{"Mia Novak", "Adam Novak", "Bella Ortiz"} {
+		createMember(course, name, groupID)
+	}
+	course.CreateStudent("Eva Novak")
+
+	first := searchStudents(course, "query=novak&filter=debt&limit=1")
+	second := searchStudents(course, "query=novak&filter=debt&limit=1&cursor="+*first.NextCursor)
+
+	assert.Equal(t, []string{"Adam Novak", "Mia Novak"}, append(listNames(first), listNames(second)...))
+	assert.Equal(t, &api.StudentCounts{ActiveCount: 3, DebtCount: 2}, first.Counts)
+	assert.Nil(t, second.NextCursor)
+}

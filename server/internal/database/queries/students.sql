@@ -1,62 +1,90 @@
--- SearchStudents and CountStudents share their conditions on patterns and group_id. A student
--- matches when their folded text is LIKE every pattern.
+-- A page of students takes two steps: one query finds its ids, and ListStudentSummaries describes
+-- them. Browsing and searching have a query each, so that both keep one good plan. A parameter inside
+-- (SELECT …) is hidden from the planner, which then reuses that plan instead of planning every call.
 
--- name: SearchStudents :many
-WITH page AS (
-    SELECT students.id, students.sort_name
-    FROM students
-    WHERE students.course_id = @course_id
-      AND (students.sort_name, students.id) > (@after_sort_name::text, @after_id::uuid)
-      AND students.search_text LIKE ALL (ARRAY(SELECT fold_text(unnest(@patterns::text[]))))
-      AND (sqlc.narg(group_id)::uuid IS NULL OR students.id IN (
-          SELECT enrollments.student_id FROM enrollments
-          WHERE enrollments.group_id = sqlc.narg(group_id)
-            AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
-      ))
-      AND CASE @filter::text
-          WHEN 'active' THEN students.active
-          WHEN 'archived' THEN NOT students.active
-          WHEN 'debt' THEN students.id IN (
-              SELECT student_id FROM student_balances WHERE student_balances.course_id = @course_id AND balance_minor > 0
-          )
-          ELSE true
-      END
-    ORDER BY students.sort_name, students.id
-    LIMIT @row_limit::integer
-)
-SELECT students.id, students.sort_name, students.full_name, students.phone, students.discount_basis_points, students.active,
-       coalesce((SELECT balance_minor FROM student_balances WHERE student_id = page.id), 0)::bigint AS balance_minor,
-       coalesce(open_enrollments.group_names, '{}')::text[] AS group_names,
-       coalesce(open_enrollments.is_frozen, false)::boolean AS is_frozen
-FROM page
-JOIN students ON students.id = page.id
-CROSS JOIN LATERAL (
-    SELECT array_agg((SELECT groups.name FROM groups WHERE groups.id = enrollments.group_id)) AS group_names,
-           bool_and((
-               SELECT count(*) > 0 FROM frozen_months
-               WHERE frozen_months.enrollment_id = enrollments.id
-                 AND frozen_months.month = date_trunc('month', (@today::date)::timestamp)::date
-           )) AS is_frozen
-    FROM enrollments
-    WHERE enrollments.student_id = page.id
-      AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
-) open_enrollments
-ORDER BY page.sort_name, page.id;
-
--- name: CountStudents :one
-SELECT count(*) FILTER (WHERE students.active)::integer AS active_count,
-       count(*) FILTER (WHERE students.id IN (
-           SELECT student_id FROM student_balances WHERE student_balances.course_id = @course_id AND balance_minor > 0
-       ))::integer AS debt_count,
-       count(*) FILTER (WHERE NOT students.active)::integer AS archived_count
+-- name: ListStudentIDs :many
+-- Walks the name index and stops at the end of the page.
+SELECT students.id
 FROM students
 WHERE students.course_id = @course_id
-  AND students.search_text LIKE ALL (ARRAY(SELECT fold_text(unnest(@patterns::text[]))))
-  AND (sqlc.narg(group_id)::uuid IS NULL OR students.id IN (
-      SELECT enrollments.student_id FROM enrollments
-      WHERE enrollments.group_id = sqlc.narg(group_id)
-        AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
-  ));
+  AND (students.sort_name, students.id) > (@after_sort_name::text, @after_id::uuid)
+  AND CASE @filter::text
+      WHEN 'active' THEN students.active
+      WHEN 'archived' THEN NOT students.active
+      WHEN 'debt' THEN (SELECT balance_minor > 0 FROM student_balances WHERE student_id = students.id)
+      ELSE true
+  END
+ORDER BY students.sort_name, students.id
+LIMIT (SELECT @row_limit::integer);
+
+-- name: CountStudents :one
+SELECT (SELECT count(*) FROM students WHERE students.course_id = @course_id AND active)::integer AS active_count,
+       (SELECT count(*) FROM student_balances WHERE balance_minor > 0 AND student_balances.course_id = @course_id)::integer AS debt_count,
+       (SELECT count(*) FROM students WHERE students.course_id = @course_id AND NOT active)::integer AS archived_count;
+
+-- name: SearchStudentIDs :one
+-- A student matches when their folded text is LIKE every pattern. source chooses where the candidates
+-- come from: the trigram index, which serves one pattern, the group, or the whole course.
+WITH candidates AS (
+    SELECT students.id, students.sort_name, students.active, students.search_text
+    FROM students
+    WHERE (SELECT @source::text) = 'trigram'
+      AND students.course_id = @course_id AND students.search_text LIKE (SELECT fold_text(@longest_pattern::text))
+    UNION ALL
+    SELECT students.id, students.sort_name, students.active, students.search_text
+    FROM students
+    WHERE (SELECT @source::text) = 'course' AND students.course_id = @course_id
+    UNION ALL
+    SELECT students.id, students.sort_name, students.active, students.search_text
+    FROM students
+    WHERE (SELECT @source::text) = 'group' AND students.course_id = @course_id AND students.id IN (
+        SELECT enrollments.student_id FROM enrollments
+        WHERE enrollments.group_id = (SELECT sqlc.narg(group_id)::uuid)
+          AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
+    )
+), matches AS (
+    SELECT candidates.id, candidates.sort_name, candidates.active,
+           candidates.id IN (
+               SELECT student_id FROM student_balances WHERE balance_minor > 0 AND student_balances.course_id = @course_id
+           ) AS is_in_debt
+    FROM candidates
+    WHERE candidates.search_text LIKE ALL (ARRAY(SELECT fold_text(unnest(@patterns::text[]))))
+)
+SELECT count(*) FILTER (WHERE matches.active)::integer AS active_count,
+       count(*) FILTER (WHERE matches.is_in_debt)::integer AS debt_count,
+       count(*) FILTER (WHERE NOT matches.active)::integer AS archived_count,
+       ARRAY(
+           SELECT page.id FROM matches page
+           WHERE (page.sort_name, page.id) > (@after_sort_name::text, @after_id::uuid)
+             AND CASE @filter::text
+                 WHEN 'active' THEN page.active
+                 WHEN 'archived' THEN NOT page.active
+                 WHEN 'debt' THEN page.is_in_debt
+                 ELSE true
+             END
+           ORDER BY page.sort_name, page.id
+           LIMIT (SELECT @row_limit::integer)
+       )::uuid[] AS student_ids
+FROM matches;
+
+-- name: ListStudentSummaries :many
+SELECT students.id, students.sort_name, students.full_name, students.phone, students.discount_basis_points, students.active,
+       coalesce((SELECT balance_minor FROM student_balances WHERE student_id = students.id), 0)::bigint AS balance_minor,
+       coalesce(open_enrollments.group_names, '{}')::text[] AS group_names,
+       coalesce(open_enrollments.is_frozen, false)::boolean AS is_frozen
+FROM students
+CROSS JOIN LATERAL (
+    SELECT array_agg((SELECT groups.name FROM groups WHERE groups.id = enrollments.group_id)) AS group_names,
+           bool_and(EXISTS (
+               SELECT FROM frozen_months
+               WHERE frozen_months.enrollment_id = enrollments.id AND frozen_months.month = @current_month
+           )) AS is_frozen
+    FROM enrollments
+    WHERE enrollments.student_id = students.id
+      AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(@today::date, enrollments.start_date))
+) open_enrollments
+WHERE students.course_id = @course_id AND students.id = ANY (@student_ids::uuid[])
+ORDER BY students.sort_name, students.id;
 
 -- name: CourseHasGroup :one
 SELECT EXISTS (SELECT FROM groups WHERE course_id = @course_id AND id = @id);

@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/internal/importer/roster"
 	"classtally/server/internal/importer/spreadsheet"
+	"classtally/server/internal/money"
 )
 
 func parseCell(t *testing.T, header, value string) roster.Record {
@@ -148,4 +149,29 @@ func TestOneRowAboveTheLimitIsRefused(t *testing.T) {
 	_, _, err := roster.ParseRecords(table, roster.ResolveLayout(table, roster.LayoutChoice{}), roster.RecordOptions{Currency: usd})
 
 	assert.ErrorIs(t, err, spreadsheet.ErrTooManyRows)
+}
+
+// FuzzParseAmount checks that an accepted amount is in range, and reads the same when written back.
+func FuzzParseAmount(f *testing.F) {
+	for _, seed := range []string{"90,5", "1 200", "1.200,50", "($20.00)", "45.-", "4.55E+01", "1e99", "Rs.500", "--"} {
+		f.Add(seed)
+	}
+	parseAmount := func(t *testing.T, text string) (int64, bool) {
+		cells := []spreadsheet.Cell{{Text: "Robin", Raw: "Robin"}, {Text: text, Raw: text}}
+		layout := roster.Layout{Columns: []roster.Column{{Field: roster.FieldFullName}, {Field: roster.FieldOpeningBalance}}}
+		records, _, err := roster.ParseRecords(spreadsheet.Table{Rows: []spreadsheet.Row{{Number: 1, Cells: cells}}}, layout,
+			roster.RecordOptions{Currency: usd})
+		require.NoError(t, err)
+		return records[0].OpeningBalanceMinor, len(records[0].Errors) == 0
+	}
+
+	f.Fuzz(func(t *testing.T, text string) {
+		expected, isAccepted := parseAmount(t, text)
+		if !isAccepted {
+			return
+		}
+		require.InDelta(t, 0, expected, money.MaxAmountMinor)
+		actual, _ := parseAmount(t, money.Format(expected, usd.Code))
+		require.Equal(t, expected, actual)
+	})
 }
