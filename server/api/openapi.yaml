@@ -1990,7 +1990,7 @@ paths:
   /students/{id}:
     get:
       operationId: getStudent
-      summary: Returns a student with their balance, attendance and enrollments.
+      summary: Returns a student with their balance and enrollments.
       parameters:
         - $ref: "#/components/parameters/Id"
       responses:
@@ -6411,7 +6411,6 @@ components:
           items:
             $ref: "#/components/schemas/YearMonth"
     StudentDetail:
-      description: attendanceBasisPoints is absent until a done lesson has marked the student.
       type: object
       required:
         - id
@@ -6449,8 +6448,6 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/YearMonth"
-        attendanceBasisPoints:
-          $ref: "#/components/schemas/BasisPoints"
         enrollments:
           type: array
           items:

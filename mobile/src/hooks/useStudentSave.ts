@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { requireData } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 import type { LedgerEffect, StudentDetail, StudentInput, StudentLedgerChanges } from '@/api/schema';
 import { useApiClient } from '@/contexts/SessionContext';
 
@@ -20,6 +22,8 @@ interface StudentSave {
   change: LedgerChange<LedgerEffect, StudentDetail>;
   /** Resolves with undefined when nothing was saved because the admin must look again. */
   saveStudent: () => Promise<StudentDetail | undefined>;
+  /** Somebody else saved the student after the form loaded it. */
+  hasConflict: boolean;
 }
 
 /** Creates or updates a student, against a preview when the changes affect their ledger. */
@@ -30,6 +34,7 @@ export function useStudentSave({
   getContact,
 }: StudentSaveOptions): StudentSave {
   const client = useApiClient();
+  const [hasConflict, setHasConflict] = useState(false);
 
   const sendStudent = async (ledgerVersion?: number): Promise<StudentDetail> => {
     const body = { ...changes, ...getContact() };
@@ -55,7 +60,12 @@ export function useStudentSave({
 
   const saveStudent = async (): Promise<StudentDetail | undefined> => {
     if (!changes) return undefined;
-    return needsPreview ? change.save() : directSave.mutateAsync();
+    try {
+      return await (needsPreview ? change.save() : directSave.mutateAsync());
+    } catch (error) {
+      setHasConflict(hasErrorCode(error, 'version_stale'));
+      throw error;
+    }
   };
-  return { change, saveStudent };
+  return { change, saveStudent, hasConflict };
 }

@@ -22,11 +22,6 @@ const adjustmentVerbs: Record<ChargeAdjustmentKind, string> = {
   discountChange: 'recalculated',
 };
 
-const adjustmentCauses: Partial<Record<ChargeAdjustmentKind, string>> = {
-  enrollmentChange: 'Dates changed',
-  discountChange: 'Discount changed',
-};
-
 /** "3 of 9 lessons". */
 export function describeProration({ count, total, unit }: ChargeProration): string {
   return `${count} of ${total} ${unit}`;
@@ -50,14 +45,14 @@ export function describeCharge(
   return kind === 'monthly' ? `${formatMonthName(month, today)} fee` : title;
 }
 
-/** "IELTS Morning · $100 less 10%": whom a charge credits, and why it has its amount. */
+/** Whom a charge credits and, on a second line, why it has its amount. */
 export function describeChargeBasis(charge: LedgerCharge, currency: Currency): string {
   const basis = {
     active: charge.kind === 'monthly' && describeBreakdown(charge.breakdown, currency),
     frozen: 'Frozen',
     cancelled: 'Not in the group that month',
   }[charge.state];
-  return joinDetails(charge.group?.name ?? 'For the course', basis);
+  return [charge.group?.name ?? 'For the course', basis].filter(Boolean).join('\n');
 }
 
 export function getEntryTitle(entry: StatementEntry): string {
@@ -84,21 +79,22 @@ export function getEntryTitle(entry: StatementEntry): string {
   }
 }
 
-/** The facts that explain an entry's amount, in the order in which they are read. */
-export function listEntryDetails(entry: StatementEntry, currency: Currency): string[] {
-  const { adjustment, breakdown } = entry;
-  const isMonthly = entry.chargeKind === 'monthly';
-  const details = [
-    (isMonthly || entry.kind === 'freeze') && entry.title,
-    adjustment && adjustmentCauses[adjustment.kind],
-    adjustment &&
-      `${formatMoney(adjustment.amountBeforeMinor, currency)} to ${formatMoney(adjustment.amountAfterMinor, currency)}`,
-    isMonthly &&
-      breakdown &&
-      !(adjustment && breakdown.isOverridden) &&
-      describeBreakdown(breakdown, currency),
-    entry.receiptNumber !== undefined && `Receipt ${entry.receiptNumber}`,
-    entry.note && `“${entry.note}”`,
-  ];
-  return details.filter((detail): detail is string => Boolean(detail));
+/** Returns why an entry has its amount, or undefined when its title says it all. */
+export function explainEntry(entry: StatementEntry, currency: Currency): string | undefined {
+  const { adjustment, breakdown, note, receiptNumber } = entry;
+  if (entry.kind === 'freeze') return 'No charge';
+  if (receiptNumber !== undefined) return joinDetails(`Receipt ${receiptNumber}`, note);
+  if (note) return note;
+  if (adjustment?.kind === 'enrollmentChange' && !breakdown) return 'Not in the group';
+  const isExplained = entry.chargeKind === 'monthly' && !(adjustment && breakdown?.isOverridden);
+  return isExplained && breakdown ? describeBreakdown(breakdown, currency) : undefined;
+}
+
+export function getEntryGroupName({ kind, chargeKind, title }: StatementEntry): string | undefined {
+  return chargeKind === 'monthly' || kind === 'freeze' ? title : undefined;
+}
+
+/** Reports whether the rows of a statement need their group's name to be told apart. */
+export function hasSeveralGroups(entries: readonly StatementEntry[]): boolean {
+  return new Set(entries.map(getEntryGroupName).filter(Boolean)).size > 1;
 }

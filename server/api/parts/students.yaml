@@ -52,7 +52,7 @@ paths:
   /students/{id}:
     get:
       operationId: getStudent
-      summary: Returns a student with their balance, attendance and enrollments.
+      summary: Returns a student with their balance and enrollments.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200':
@@ -166,7 +166,6 @@ components:
         monthlyChargeMinor: { $ref: '#/components/schemas/TotalMinor' }
         frozenMonths: { type: array, items: { $ref: '#/components/schemas/YearMonth' } }
     StudentDetail:
-      description: attendanceBasisPoints is absent until a done lesson has marked the student.
       type: object
       required:
         - id
@@ -192,7 +191,6 @@ components:
         version: { $ref: '#/components/schemas/Version' }
         balanceMinor: { $ref: '#/components/schemas/TotalMinor' }
         unpaidMonths: { type: array, items: { $ref: '#/components/schemas/YearMonth' } }
-        attendanceBasisPoints: { $ref: '#/components/schemas/BasisPoints' }
         enrollments: { type: array, items: { $ref: '#/components/schemas/StudentEnrollment' } }
         currentMonthCharges: { $ref: '#/components/schemas/MonthChargeStatus' }
     StudentPhone:

@@ -14,7 +14,7 @@ import (
 	"classtally/server/internal/problem"
 )
 
-// GetStudent returns a student with their balance, attendance and enrollments.
+// GetStudent returns a student with their balance and enrollments.
 func (s *Service) GetStudent(ctx context.Context, studentID uuid.UUID) (detail api.StudentDetail, err error) {
 	admin, err := access.RequireAdmin(ctx)
 	if err != nil {
@@ -48,9 +48,6 @@ func loadDetail(ctx context.Context, queries *store.Queries, courseID, studentID
 		DiscountBasisPoints: student.DiscountBasisPoints, IsActive: student.Active, Version: student.Version,
 		BalanceMinor: row.BalanceMinor, UnpaidMonths: toMonths(row.UnpaidMonthStarts),
 		Enrollments: make([]api.StudentEnrollment, len(enrollments)), CurrentMonthCharges: chargeStatus,
-	}
-	if row.MarkedCount > 0 {
-		detail.AttendanceBasisPoints = new(money.ComputeShare(row.AttendedCount, row.MarkedCount))
 	}
 	for index, enrollment := range enrollments {
 		detail.Enrollments[index] = toEnrollment(enrollment, student.DiscountBasisPoints, today)

@@ -119,7 +119,7 @@ function ChargeDetails({ charge }: { charge: LedgerCharge }): ReactElement {
           <SectionHeader title="History" />
           <ListCard>
             {history.map((entry) => (
-              <StatementRow key={entry.id} entry={entry} />
+              <StatementRow key={entry.id} entry={entry} showsGroup={false} />
             ))}
           </ListCard>
         </>

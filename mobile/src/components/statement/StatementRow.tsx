@@ -6,11 +6,13 @@ import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useMoney';
 import { formatShortDate } from '@/utils/dates';
 import { paymentMethodIcons } from '@/utils/paymentMethods';
-import { getEntryTitle, listEntryDetails } from '@/utils/statement';
+import { explainEntry, getEntryGroupName, getEntryTitle } from '@/utils/statement';
 import { joinDetails } from '@/utils/text';
 
 interface StatementRowProps {
   entry: StatementEntry;
+  /** False where every row is about one group. */
+  showsGroup?: boolean;
   onPress?: () => void;
 }
 
@@ -36,28 +38,42 @@ function getAppearance({ kind, adjustment, method, isVoided }: StatementEntry): 
 }
 
 /** One entry of a statement, with the balance after it. */
-export function StatementRow({ entry, onPress }: StatementRowProps): ReactElement {
+export function StatementRow({
+  entry,
+  showsGroup = true,
+  onPress,
+}: StatementRowProps): ReactElement {
   const { currency, formatMoney, describeBalance } = useMoney();
   const today = useToday();
-  const details = listEntryDetails(entry, currency);
-  const rowProps = { leading: <IconTile {...getAppearance(entry)} />, title: getEntryTitle(entry) };
-
+  const groupName = showsGroup && getEntryGroupName(entry);
+  const explanation = explainEntry(entry, currency);
+  const rowProps = {
+    leading: <IconTile {...getAppearance(entry)} />,
+    title: getEntryTitle(entry),
+    onPress,
+  };
   if (entry.kind === 'freeze') {
-    return (
-      <ListRow {...rowProps} subtitle={joinDetails(...details, 'No charge')} onPress={onPress} />
-    );
+    return <ListRow {...rowProps} subtitle={joinDetails(groupName, explanation)} />;
   }
+
+  const { adjustment } = entry;
+  const change =
+    adjustment &&
+    `${formatMoney(adjustment.amountBeforeMinor)} to ${formatMoney(adjustment.amountAfterMinor)}`;
+  const context = joinDetails(formatShortDate(entry.date, today), groupName, change);
+  // The explanation shares a line only with the date, so that it does not break in the middle.
+  const needsOwnLine = Boolean(groupName || change || entry.breakdown?.proration);
+  const subtitle = [context, explanation].filter(Boolean).join(needsOwnLine ? '\n' : ' · ');
   const { amount, word } = describeBalance(entry.balanceMinor);
   const balance = { owes: `owes ${amount}`, credit: `${amount} credit`, settled: word }[word];
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(formatShortDate(entry.date, today), ...details)}
+      subtitle={subtitle}
       value={formatMoney(entry.amountMinor)}
       valueColor={entry.amountMinor < 0 ? 'success' : 'text'}
       valueCaption={entry.isVoided ? 'voided' : balance}
       isStruck={entry.isVoided}
-      onPress={onPress}
     />
   );
 }

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import type { StudentDetail } from '@/api/schema';
 import { DebtReminderSheet } from '@/components/debts/DebtReminderSheet';
-import { Button, Card, Ring, Text, useDisclosure } from '@/components/ui';
+import { AttendanceRing } from '@/components/progress/AttendanceRing';
+import { Button, Card, Text, useDisclosure } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useMoney';
+import { useStudentProgress } from '@/hooks/useStudentProgress';
 import { formatMonthList } from '@/utils/dates';
-import { formatRoundedPercent } from '@/utils/percent';
 
 const headings = { owes: 'Owes', credit: 'Credit', settled: 'Balance' };
 
@@ -16,7 +17,7 @@ export function StudentBalanceCard({ student }: { student: StudentDetail }): Rea
   const { amount, word, tone } = useMoney().describeBalance(student.balanceMinor);
   const today = useToday();
   const reminder = useDisclosure();
-  const { attendanceBasisPoints } = student;
+  const attendance = useStudentProgress({ studentId: student.id }).data?.attendance;
   const caption = {
     owes: formatMonthList(student.unpaidMonths, today),
     credit: 'Goes towards the next charge',
@@ -33,13 +34,7 @@ export function StudentBalanceCard({ student }: { student: StudentDetail }): Rea
           </Text>
           <Text variant="caption">{caption}</Text>
         </View>
-        {attendanceBasisPoints !== undefined && (
-          <Ring
-            fraction={attendanceBasisPoints / 10_000}
-            label={formatRoundedPercent(attendanceBasisPoints)}
-            caption="attended"
-          />
-        )}
+        {attendance?.rateBasisPoints !== undefined && <AttendanceRing attendance={attendance} />}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

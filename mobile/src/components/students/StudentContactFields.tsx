@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { flattenPages } from '@/api/paging';
-import { Banner, FieldRow, TextField } from '@/components/ui';
+import { Banner, TextField } from '@/components/ui';
 import { useStudentSearch } from '@/hooks/useStudents';
 import { matchesSearch } from '@/utils/text';
 
@@ -24,16 +24,14 @@ export function StudentContactFields({ control, isNew }: StudentContactFieldsPro
       <TextField control={control} name="fullName" label="Full name" {...nameProps} />
       {isNew && <NamesakeNotice control={control} />}
       <TextField control={control} name="phone" label="Phone" {...phoneProps} />
-      <FieldRow>
-        <TextField
-          control={control}
-          name="parentName"
-          label="Parent's name"
-          placeholder="Optional"
-          {...nameProps}
-        />
-        <TextField control={control} name="parentPhone" label="Parent's phone" {...phoneProps} />
-      </FieldRow>
+      <TextField
+        control={control}
+        name="parentName"
+        label="Parent's name"
+        placeholder="Optional"
+        {...nameProps}
+      />
+      <TextField control={control} name="parentPhone" label="Parent's phone" {...phoneProps} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { NamedReference, StudentDetail } from '@/api/schema';
 import { CorrectionPreview } from '@/components/charges/CorrectionPreview';
-import { FormScreen, navigateBack, useToast } from '@/components/ui';
+import { Button, FormScreen, navigateBack, useToast } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useGroupOptions } from '@/hooks/useGroups';
 import { useMoney } from '@/hooks/useMoney';
@@ -39,9 +39,12 @@ export function NewStudentScreen(): ReactElement {
 
 export function EditStudentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useStudent(id);
+  const [reloadCount, setReloadCount] = useState(0);
+  const reload = (): void => void query.refetch().then(() => setReloadCount(reloadCount + 1));
   return (
-    <EditorLoader title="Edit student" query={useStudent(id)}>
-      {(student) => <StudentForm loadedStudent={student} />}
+    <EditorLoader title="Edit student" query={query}>
+      {(student) => <StudentForm key={reloadCount} loadedStudent={student} onReload={reload} />}
     </EditorLoader>
   );
 }
@@ -49,9 +52,11 @@ export function EditStudentScreen(): ReactElement {
 interface StudentFormProps {
   loadedStudent?: StudentDetail;
   initialGroup?: NamedReference;
+  /** Starts the form again from the stored student. */
+  onReload?: () => void;
 }
 
-function StudentForm({ loadedStudent, initialGroup }: StudentFormProps): ReactElement {
+function StudentForm({ loadedStudent, initialGroup, onReload }: StudentFormProps): ReactElement {
   // The form edits the student as first loaded, so that another admin's save is a conflict.
   const [student] = useState(loadedStudent);
   const { currency } = useMoney();
@@ -70,7 +75,7 @@ function StudentForm({ loadedStudent, initialGroup }: StudentFormProps): ReactEl
     compute: (values) => buildLedgerChanges(values, student, currency),
   });
   const needsPreview = changes !== undefined && affectsLedger(changes, student);
-  const { change, saveStudent } = useStudentSave({
+  const { change, saveStudent, hasConflict } = useStudentSave({
     student,
     changes,
     needsPreview,
@@ -96,6 +101,10 @@ function StudentForm({ loadedStudent, initialGroup }: StudentFormProps): ReactEl
       submitLabel="Save student"
       isSubmitDisabled={needsPreview && !change.canSave}
       onSubmit={submit}
+      footer={
+        hasConflict &&
+        onReload && <Button label="Reload student" variant="secondary" onPress={onReload} />
+      }
     >
       <StudentContactFields control={control} isNew={!student} />
       <StudentDiscountFields control={control} student={student} />

@@ -32,7 +32,7 @@ export function StudentProfile({ student }: { student: StudentDetail }): ReactEl
       <View className="flex-row items-center gap-3">
         <Avatar name={student.fullName} size={60} />
         <View className="flex-1">
-          <Text variant="figure" accessibilityRole="header" numberOfLines={3}>
+          <Text variant="heading" accessibilityRole="header" numberOfLines={3}>
             {student.fullName}
           </Text>
           <Text variant="caption">

@@ -3,6 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { StatementEntry, StudentDetail } from '@/api/schema';
+import { StudentCodesSection } from '@/components/codes/StudentCodesSection';
+import { StudentProgressSection } from '@/components/progress/StudentProgressSection';
 import { StatementRow } from '@/components/statement/StatementRow';
 import {
   Button,
@@ -20,6 +22,7 @@ import {
 } from '@/components/ui';
 import { useDocumentShare } from '@/hooks/useDocumentShare';
 import { useStatement, useStudent } from '@/hooks/useStudents';
+import { hasSeveralGroups } from '@/utils/statement';
 
 import { StudentActionSheet } from './StudentActionSheet';
 import { StudentBalanceCard } from './StudentBalanceCard';
@@ -29,6 +32,8 @@ import { StudentProfile } from './StudentProfile';
 const sections = [
   { value: 'statement', label: 'Statement' },
   { value: 'groups', label: 'Groups' },
+  { value: 'progress', label: 'Progress' },
+  { value: 'codes', label: 'Codes' },
 ] as const;
 
 type Section = (typeof sections)[number]['value'];
@@ -55,6 +60,10 @@ function renderSection(
   switch (section) {
     case 'groups':
       return <StudentGroupsSection student={student} />;
+    case 'progress':
+      return <StudentProgressSection studentId={student.id} />;
+    case 'codes':
+      return <StudentCodesSection studentId={student.id} studentName={student.fullName} />;
   }
 }
 
@@ -82,6 +91,7 @@ export function StudentScreen(): ReactElement {
 
   const isStatement = section === 'statement';
   const entries = isStatement ? statementQuery.data?.entries : [];
+  const showsGroup = hasSeveralGroups(entries ?? []);
   const shareStatement = (): void => shareDocument({ kind: 'statement', studentId: student.id });
   return (
     <ListScreen
@@ -108,7 +118,11 @@ export function StudentScreen(): ReactElement {
       items={entries}
       keyExtractor={({ id }) => id}
       renderItem={(entry) => (
-        <StatementRow entry={entry} onPress={() => router.push(getEntryPath(entry, student.id))} />
+        <StatementRow
+          entry={entry}
+          showsGroup={showsGroup}
+          onPress={() => router.push(getEntryPath(entry, student.id))}
+        />
       )}
       empty={isStatement && <EmptyStatement student={student} />}
       listFooter={

@@ -96,13 +96,8 @@ SELECT sqlc.embed(students),
            SELECT DISTINCT charges.month FROM charges
            WHERE charges.course_id = students.course_id AND charges.student_id = students.id AND paid_minor < amount_minor
            ORDER BY charges.month
-       )::date[] AS unpaid_month_starts,
-       marks.marked_count::bigint AS marked_count, marks.attended_count::bigint AS attended_count
+       )::date[] AS unpaid_month_starts
 FROM students
-CROSS JOIN LATERAL (
-    SELECT count(*) AS marked_count, count(*) FILTER (WHERE status <> 'absent') AS attended_count
-    FROM recorded_attendance WHERE recorded_attendance.student_id = students.id
-) marks
 WHERE students.course_id = @course_id AND students.id = @id;
 
 -- name: ListStudentDetailEnrollments :many
