@@ -1,0 +1,67 @@
+import { requireData } from '@/api/client';
+import type { PortalLesson } from '@/api/schema';
+
+import type { Actor, DevServer } from '../support/DevServer';
+import { defineScreenshots, pressButton } from '../support/screenshots';
+
+const weekStart = '2027-03-15';
+
+async function listLessons({ client, account }: Actor, firstDate: string): Promise<PortalLesson[]> {
+  const params = { path: { id: account.students[0]?.id ?? '' }, query: { weekStart: firstDate } };
+  const { items } = requireData(await client.GET('/portal/students/{id}/schedule', { params }));
+  return items.map((item) => item.lesson);
+}
+
+/** Cancels the first lesson of next week and moves the second. */
+async function changeNextWeek(server: DevServer): Promise<Actor> {
+  const [admin, parent] = await Promise.all([server.signInAs('admin'), server.signInAs('parent')]);
+  const [firstLesson, secondLesson] = await listLessons(parent, '2027-03-22');
+  await admin.client.POST('/lessons/{id}/cancel', {
+    params: { path: { id: firstLesson?.id ?? '' } },
+  });
+  await admin.client.POST('/lessons/{id}/move', {
+    params: { path: { id: secondLesson?.id ?? '' } },
+    body: { date: '2027-03-28', startTime: '07:00', durationMinutes: 90 },
+  });
+  return parent;
+}
+
+/** A student with a long name and a large debt, who has had no lesson. */
+async function createNewStudent(server: DevServer): Promise<Actor> {
+  const { client } = await server.signInAs('admin');
+  const fullName = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III';
+  const { id } = requireData(await client.POST('/students', { body: { fullName } }));
+  await client.POST('/charges', {
+    body: { studentId: id, description: 'Summer school', amountMinor: 1_250_000_000 },
+  });
+  const issued = await client.POST('/codes', { body: { kind: 'student', studentIds: [id] } });
+  return server.signInWithCode(requireData(issued).code);
+}
+
+defineScreenshots('portal', [
+  { name: 'home', as: 'parent', path: '/portal/home', height: 1150 },
+  {
+    name: 'schedule',
+    as: changeNextWeek,
+    path: '/portal/schedule',
+    steps: pressButton('Next week'),
+  },
+  { name: 'progress', as: 'parent', path: '/portal/progress', height: 1500 },
+  { name: 'balance', as: 'parent', path: '/portal/balance' },
+  { name: 'receipt', as: 'parent', path: '/portal/balance', steps: pressButton(/Receipt \d/) },
+  {
+    name: 'lesson',
+    as: 'student',
+    path: async (student) => `/portal/lessons/${(await listLessons(student, weekStart))[0]?.id}`,
+  },
+  { name: 'home-new-student', as: createNewStudent, path: '/portal/home' },
+  {
+    name: 'offline',
+    as: 'parent',
+    path: '/portal/home',
+    steps: async ({ app, page }) => {
+      await app.setOffline(true);
+      await page.getByRole('tab', { name: 'Mia' }).click();
+    },
+  },
+]);
