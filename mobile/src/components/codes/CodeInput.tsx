@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { FieldError, Input } from '@/components/ui';
 
@@ -30,12 +30,14 @@ export function CodeInput({ code, onChangeText, onSubmit, error }: CodeInputProp
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          keyboardType="ascii-capable"
+          // Both are Latin keyboards. Android's also stops suggestions, which repeat characters.
+          keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
           enterKeyHint="go"
           caretHidden
           // iOS sends no touches to a view whose opacity is 0.01 or less.
           className="absolute inset-0 opacity-[0.02]"
-          style={{ color: 'transparent' }}
+          // With tiny text, any tap puts the caret at the end.
+          style={{ color: 'transparent', fontSize: 1 }}
         />
       </View>
       <FieldError message={error} />

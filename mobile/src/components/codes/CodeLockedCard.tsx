@@ -22,8 +22,8 @@ export function CodeLockedCard({ secondCount }: { secondCount: number }): ReactE
           Code entry is locked
         </Text>
         <Text color="muted" align="center">
-          Too many wrong codes. You can try again when the timer ends. If your code is lost, your
-          course can give you a new one.
+          Too many wrong codes lock it for 15 minutes. If your code is lost, your course can give
+          you a new one.
         </Text>
       </View>
     </Card>

@@ -6,6 +6,7 @@ import {
   IconButton,
   ListRow,
   ListScreen,
+  Text,
   useDiscardGuard,
   useToast,
 } from '@/components/ui';
@@ -58,7 +59,11 @@ export function IssuedCodesScreen({
       renderItem={(issued) => (
         <ListRow
           title={formatStudentNames(issued)}
-          subtitle={formatAccessCode(issued.code)}
+          subtitle={
+            <Text variant="strong" color="accent">
+              {formatAccessCode(issued.code)}
+            </Text>
+          }
           trailing={
             <>
               <IconButton

@@ -34,9 +34,12 @@ export function GradeTrendCard({
           <Text variant="caption">{describeGrades(grades)}</Text>
         </View>
         {latestScore !== undefined && (
-          <Text variant="title" accessibilityLabel={`Latest grade ${latestScore}`}>
-            {latestScore}
-          </Text>
+          <View accessible className="items-end">
+            <Text variant="figure">{latestScore}</Text>
+            <Text variant="micro" color="muted">
+              latest
+            </Text>
+          </View>
         )}
       </View>
       {scores.length > 1 && (

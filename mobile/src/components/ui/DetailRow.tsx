@@ -13,10 +13,10 @@ interface DetailRowProps {
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
   return (
     <View accessible className="flex-row items-start justify-between gap-4 py-3">
-      <Text color="muted" className="max-w-[55%]">
+      <Text color="muted" className="flex-1">
         {label}
       </Text>
-      <Text variant="label" color={valueColor} align="right" className="flex-1">
+      <Text variant="label" color={valueColor} align="right" className="max-w-[60%]">
         {value}
       </Text>
     </View>

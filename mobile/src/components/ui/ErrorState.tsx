@@ -15,7 +15,7 @@ interface ErrorStateProps {
 export function ErrorState({
   error,
   onRetry,
-  offlineMessage = 'You are offline',
+  offlineMessage = 'Not available offline',
 }: ErrorStateProps): ReactElement {
   const isOnline = useIsOnline();
   const action = { label: 'Retry', icon: 'refresh', onPress: () => void onRetry() } as const;

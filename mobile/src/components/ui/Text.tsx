@@ -39,6 +39,7 @@ export function Text({
     <NativeText
       numberOfLines={isFigure ? 1 : undefined}
       adjustsFontSizeToFit={isFigure}
+      minimumFontScale={0.5}
       maxFontSizeMultiplier={typography[variant].fontSize >= 20 ? 1.3 : 1.8}
       style={[
         typography[variant],

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinClassNames } from '@/utils/text';
+
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -15,6 +17,9 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
   onBack?: () => void;
 }
+
+/** A longer title would wrap in the large type, and the header stays on screen. */
+const maxLargeTitleLength = 22;
 
 /** A screen that a link opened has nothing below it, so it leaves to the user's home. */
 export function navigateBack(): void {
@@ -30,9 +35,12 @@ export function ScreenHeader({
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
   const isTab = variant === 'tab';
+  const tabTitleVariant = (title ?? '').length > maxLargeTitleLength ? 'heading' : 'title';
   const align = isTab ? 'left' : 'center';
   return (
-    <View className="min-h-11 flex-row items-center gap-3">
+    <View
+      className={joinClassNames('flex-row items-center gap-3', isTab ? 'min-h-[52px]' : 'min-h-11')}
+    >
       {variant === 'pushed' && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       {variant === 'modal' && <IconButton icon="close" label="Close" onPress={onBack} />}
       <View className="flex-1">
@@ -43,7 +51,7 @@ export function ScreenHeader({
         )}
         {Boolean(title) && (
           <Text
-            variant={isTab ? 'title' : 'section'}
+            variant={isTab ? tabTitleVariant : 'section'}
             align={align}
             accessibilityRole="header"
             numberOfLines={2}
