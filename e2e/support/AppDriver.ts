@@ -21,12 +21,12 @@ export interface SharedDownload {
 /** Does to the preview what a user does to the phone. */
 export class AppDriver {
   private readonly pendingRequests = new Set<Request>();
-  private lastResponseAtMs = 0;
+  private lastActivityAtMs = 0;
 
   constructor(readonly page: Page) {
     const finishRequest = (request: Request): void => {
       this.pendingRequests.delete(request);
-      this.lastResponseAtMs = Date.now();
+      this.lastActivityAtMs = Date.now();
     };
     page.on('request', (request) => this.pendingRequests.add(request));
     page.on('requestfinished', finishRequest);
@@ -82,8 +82,15 @@ export class AppDriver {
   }
 
   async waitForNetworkIdle(): Promise<void> {
-    const isIdle = (): boolean =>
-      this.pendingRequests.size === 0 && Date.now() - this.lastResponseAtMs > NETWORK_QUIET_MS;
-    await expect.poll(isIdle, { intervals: [100] }).toBe(true);
+    this.lastActivityAtMs = Date.now();
+    const isIdle = async (): Promise<boolean> => {
+      // A page that is still rendering has not sent its next requests yet.
+      await this.page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+      );
+      const quietMs = Date.now() - this.lastActivityAtMs;
+      return this.pendingRequests.size === 0 && quietMs > NETWORK_QUIET_MS;
+    };
+    await expect.poll(isIdle, { intervals: [100], timeout: 30_000 }).toBe(true);
   }
 }

@@ -12,7 +12,6 @@ const IGNORED_MESSAGES = [
   /^Animated: `useNativeDriver` is not supported/,
   /^TouchableWithoutFeedback is deprecated/,
   /^BackHandler is not supported on web/,
-  /^\[Layout children\]: (No route named|Too many screens defined)/,
 ];
 
 /** Returns a list that grows with the page's warnings, errors and uncaught exceptions. */

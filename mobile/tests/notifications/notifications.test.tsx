@@ -103,6 +103,16 @@ describe('in the app', () => {
     expect(screen.queryByText(title)).toBeNull();
   });
 
+  test('the empty inbox leads to the reminder settings', async () => {
+    const server = createNotificationServer();
+    const { getPath } = await renderApp('/teacher/today', { role: 'teacher', server });
+    fireEvent.press(await screen.findByRole('button', { name: 'Notifications' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Reminder settings' }));
+
+    await waitFor(() => expect(getPath()).toBe('/teacher/settings'));
+  });
+
   test('opening the inbox marks it as read and keeps the New badge', async () => {
     const server = createNotificationServer();
     server.respond('get', '/notifications', unreadPage);
