@@ -1,5 +1,6 @@
 import { createBillingCourse } from './support/billingCourse';
 import { expect, test } from './support/fixtures';
+import { collectFee, createGroupOf, inviteTeacher } from './support/staff';
 
 test('check 1: a new account creates a course and sees the first-group prompt', async ({
   page,
@@ -15,6 +16,24 @@ test('check 1: a new account creates a course and sees the first-group prompt', 
 
   await expect(page.getByRole('heading', { name: 'Create your first group' })).toBeVisible();
   await expect(page).toHaveURL('/admin/home');
+});
+
+test('check 2: shares of 60 and 30 block saving a group', async ({ page, app, server }) => {
+  const admin = await server.createCourse();
+  const nora = await inviteTeacher(admin, 'Nora Hale');
+  const omar = await inviteTeacher(admin, 'Omar Reyes');
+  const teachers = [nora, omar].map(({ id }) => ({ membershipId: id, shareBasisPoints: 5000 }));
+  const group = await createGroupOf(admin, nora, { teachers });
+  await app.signIn(admin, `/admin/groups/${group.id}/edit`);
+
+  await page.getByRole('textbox', { name: 'Share of Nora Hale' }).fill('60');
+  await page.getByRole('textbox', { name: 'Share of Omar Reyes' }).fill('30');
+  await page.getByRole('button', { name: 'Save group' }).click();
+
+  await expect(page.getByText('Shares must total 100. Now 90.')).toBeVisible();
+  await app.waitForNetworkIdle();
+  const stored = await admin.client.GET('/groups/{id}', { params: { path: { id: group.id } } });
+  expect(stored.data).toEqual(group);
 });
 
 test('check 6: a split is proposed by shares, must equal the payment, and saves as manual', async ({
@@ -39,4 +58,16 @@ test('check 6: a split is proposed by shares, must equal the payment, and saves 
 
   expect(await (await response).json()).toMatchObject({ manual: true });
   await expect(page.getByRole('img', { name: 'Nora Hale $60, Omar Reyes $30' })).toBeVisible();
+});
+
+test('check 8: 40% of 500 in splits is a salary of 200', async ({ page, app, server }) => {
+  const admin = await server.createCourse();
+  const group = await createGroupOf(admin, await inviteTeacher(admin, 'Nora Hale'));
+  await collectFee(admin, group, 500_00);
+
+  await app.signIn(admin, '/admin/finance?section=salaries');
+
+  const salary = page.getByRole('button', { name: /^Nora Hale/ });
+  await expect(salary).toContainText('40% of $500');
+  await expect(salary.getByText('$200', { exact: true })).toBeVisible();
 });

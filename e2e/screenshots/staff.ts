@@ -107,7 +107,7 @@ defineScreenshots('staff', [
     path: editorPath,
     steps: pressButton('Add teacher', 'Invite a new teacher'),
   },
-  { name: 'editor-members', as: 'admin', path: createGroupPath('/edit?open=students') },
+  { name: 'editor-members', as: 'admin', path: editorPath, steps: pressButton(/^Students/) },
   {
     name: 'editor-review-fee',
     as: 'admin',

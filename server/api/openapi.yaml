@@ -5876,6 +5876,11 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ReportPreviewSection"
+    SalaryCollectedMinor:
+      description: The sum of the teacher's split entries. A SalaryStatement has it only when the salary
+        is a percentage of it, since a teacher sees no amount beyond their own salary.
+      type: integer
+      format: int64
     Salary:
       type: object
       required:
@@ -5884,7 +5889,6 @@ components:
         - month
         - terms
         - lessonCount
-        - collectedMinor
         - earnedMinor
         - paidMinor
         - remainingMinor
@@ -5903,9 +5907,7 @@ components:
           type: integer
           description: Done lessons that the teacher taught.
         collectedMinor:
-          type: integer
-          format: int64
-          description: The month's split entries.
+          $ref: "#/components/schemas/SalaryCollectedMinor"
         earnedMinor:
           $ref: "#/components/schemas/TotalMinor"
         paidMinor:
@@ -5961,7 +5963,6 @@ components:
       type: object
       required:
         - lessonCount
-        - collectedMinor
         - earnedMinor
       properties:
         group:
@@ -5969,7 +5970,7 @@ components:
         lessonCount:
           type: integer
         collectedMinor:
-          $ref: "#/components/schemas/TotalMinor"
+          $ref: "#/components/schemas/SalaryCollectedMinor"
         earnedMinor:
           $ref: "#/components/schemas/TotalMinor"
     SalaryOpenMonth:

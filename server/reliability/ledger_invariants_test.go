@@ -82,8 +82,8 @@ func (m *ledgerMachine) sumSalaries(t *rapid.T) (collectedMinor, outstandingMino
 	earnedByTeacher := map[uuid.UUID]int64{}
 	for month := apitest.ParseMonth("2027-02"); !month.After(m.getToday().Month()); month = month.AddMonths(1) {
 		for _, salary := range call[api.SalaryList](t, m, http.MethodGet, fmt.Sprint("/salaries?month=", month), nil).Items {
-			require.Equal(t, money.ApplyRate(salary.CollectedMinor, salaryRate), salary.EarnedMinor)
-			collectedMinor += salary.CollectedMinor
+			require.Equal(t, money.ApplyRate(*salary.CollectedMinor, salaryRate), salary.EarnedMinor)
+			collectedMinor += *salary.CollectedMinor
 			earnedByTeacher[salary.Teacher.ID] += salary.EarnedMinor
 		}
 	}

@@ -20,12 +20,12 @@ export function describeSalaryTerms(terms: SalaryTerms, currency: Currency): str
 /** "40% of $3,150 · 14 lessons" or "12 lessons × $25 · $900 collected". */
 export function describeSalaryBasis(
   terms: SalaryTerms,
-  basis: Pick<Salary, 'collectedMinor' | 'lessonCount'>,
+  { collectedMinor = 0, lessonCount }: Pick<Salary, 'collectedMinor' | 'lessonCount'>,
   currency: Currency,
 ): string {
-  const lessons = formatCount(basis.lessonCount, 'lesson');
-  const collected = formatMoney(basis.collectedMinor, currency);
-  const collectedDetail = basis.collectedMinor !== 0 && `${collected} collected`;
+  const lessons = formatCount(lessonCount, 'lesson');
+  const collected = formatMoney(collectedMinor, currency);
+  const collectedDetail = collectedMinor !== 0 && `${collected} collected`;
   if (!hasSalary(terms)) return joinDetails('No salary', lessons, collectedDetail);
   return terms.mode === 'percent'
     ? joinDetails(`${formatPercent(terms.rateBasisPoints)} of ${collected}`, lessons)

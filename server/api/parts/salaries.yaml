@@ -122,6 +122,12 @@ components:
       required: true
       schema: { $ref: '#/components/schemas/YearMonth' }
   schemas:
+    SalaryCollectedMinor:
+      description: >-
+        The sum of the teacher's split entries. A SalaryStatement has it only when the salary is a
+        percentage of it, since a teacher sees no amount beyond their own salary.
+      type: integer
+      format: int64
     Salary:
       type: object
       required:
@@ -130,7 +136,6 @@ components:
         - month
         - terms
         - lessonCount
-        - collectedMinor
         - earnedMinor
         - paidMinor
         - remainingMinor
@@ -142,7 +147,7 @@ components:
         month: { $ref: '#/components/schemas/YearMonth' }
         terms: { $ref: '#/components/schemas/SalaryTerms' }
         lessonCount: { type: integer, description: Done lessons that the teacher taught. }
-        collectedMinor: { type: integer, format: int64, description: The month's split entries. }
+        collectedMinor: { $ref: '#/components/schemas/SalaryCollectedMinor' }
         earnedMinor: { $ref: '#/components/schemas/TotalMinor' }
         paidMinor: { $ref: '#/components/schemas/TotalMinor' }
         remainingMinor: { type: integer, format: int64, description: Negative when overpaid. }
@@ -174,11 +179,11 @@ components:
     SalaryGroupTotal:
       description: group is absent for manual split lines that belong to no group.
       type: object
-      required: [lessonCount, collectedMinor, earnedMinor]
+      required: [lessonCount, earnedMinor]
       properties:
         group: { $ref: '#/components/schemas/NamedReference' }
         lessonCount: { type: integer }
-        collectedMinor: { $ref: '#/components/schemas/TotalMinor' }
+        collectedMinor: { $ref: '#/components/schemas/SalaryCollectedMinor' }
         earnedMinor: { $ref: '#/components/schemas/TotalMinor' }
     SalaryOpenMonth:
       type: object

@@ -22,7 +22,11 @@ func ComputeCharge(feeMinor int64, discountBasisPoints, count, total int) int64 
 
 // ApplyRate returns basisPoints of amountMinor, which may be negative. It is the percent salary.
 func ApplyRate(amountMinor int64, basisPoints int) int64 {
-	return multiplyByFraction(amountMinor, int64(basisPoints), WholeBasisPoints)
+	// Running totals call this for every teacher and month, so it avoids big.Int. Dividing first
+	// keeps both products within int64.
+	quotient, remainder := amountMinor/WholeBasisPoints, amountMinor%WholeBasisPoints
+	half := int64(cmp.Compare(amountMinor, 0)) * WholeBasisPoints / 2
+	return quotient*int64(basisPoints) + (remainder*int64(basisPoints)+half)/WholeBasisPoints
 }
 
 // ComputeShare returns partMinor as basis points of totalMinor, or 0 when totalMinor is 0.

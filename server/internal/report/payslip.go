@@ -54,29 +54,40 @@ func (s *Service) ExportPayslip(ctx context.Context, membershipID uuid.UUID, inp
 			buildSignedFigure(month.RunningTotalMinor, "Left, all months", "Overpaid, all months"),
 		}
 		doc.Tables = []document.Table{buildPayslipGroupTable(statement, member.Course.Currency), buildPayslipPayoutTable(statement)}
-		doc.Notes = []string{"Collected is the teacher's share of the fees that were paid in this month."}
+		if month.CollectedMinor != nil {
+			doc.Notes = []string{"Collected is the teacher's share of the fees that were paid in this month."}
+		}
 		return doc, nil
 	})
 }
 
 func buildPayslipGroupTable(statement api.SalaryStatement, currencyCode string) document.Table {
 	month := statement.Salary
+	columns := slices.DeleteFunc(slices.Clone(payslipGroupColumns), func(column document.Column) bool {
+		return column.Title == "Collected" && month.CollectedMinor == nil
+	})
 	return document.WithRows(document.Table{
-		Title:   "Earnings",
-		Caption: describeTerms(month.Terms, currencyCode),
-		Columns: payslipGroupColumns,
-		Totals: buildTotals(payslipGroupColumns, "Total",
-			document.Count(month.LessonCount), document.Amount(month.CollectedMinor), document.Amount(month.EarnedMinor)),
+		Title:        "Earnings",
+		Caption:      describeTerms(month.Terms, currencyCode),
+		Columns:      columns,
+		Totals:       buildTotals(columns, "Total", listEarningValues(month.LessonCount, month.CollectedMinor, month.EarnedMinor)...),
 		EmptyMessage: "No lessons or collected fees in this month.",
 	}, statement.Groups, func(total api.SalaryGroupTotal) document.Row {
 		groupName := "Other"
 		if total.Group != nil {
 			groupName = total.Group.Name
 		}
-		return document.NewRow(
-			document.Text(groupName), document.Count(total.LessonCount), document.Amount(total.CollectedMinor), document.Amount(total.EarnedMinor),
-		)
+		values := listEarningValues(total.LessonCount, total.CollectedMinor, total.EarnedMinor)
+		return document.NewRow(slices.Insert(values, 0, document.Text(groupName))...)
 	})
+}
+
+// listEarningValues takes a nil collectedMinor for a salary that is not a percentage of it.
+func listEarningValues(lessonCount int, collectedMinor *int64, earnedMinor int64) []document.Value {
+	if collectedMinor == nil {
+		return []document.Value{document.Count(lessonCount), document.Amount(earnedMinor)}
+	}
+	return []document.Value{document.Count(lessonCount), document.Amount(*collectedMinor), document.Amount(earnedMinor)}
 }
 
 func buildPayslipPayoutTable(statement api.SalaryStatement) document.Table {

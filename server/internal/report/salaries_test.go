@@ -93,7 +93,7 @@ func TestPayslipHasTotalsPerGroupAndThePayouts(t *testing.T) {
 
 	assert.Subset(t, actual, [][]string{
 		{"Omar · March 2027"}, {"Overpaid"}, {"$25.00 per lesson"},
-		{"Algebra", "1", "$0.00", "$25.00"}, {"Biology", "1", "$70.50", "$25.00"}, {"Total", "2", "$70.50", "$50.00"},
+		{"Algebra", "1", "$25.00"}, {"Biology", "1", "$25.00"}, {"Total", "2", "$50.00"},
 		{"5 Mar 2027", "Cash", "$60.00"},
 	})
 }

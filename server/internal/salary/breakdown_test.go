@@ -106,8 +106,21 @@ func TestOwnSalaryHasTotalsPerGroup(t *testing.T) {
 
 	actual := apitest.Decode[api.SalaryStatement](f.nora.Get("/teaching/salary?month=2027-03"))
 
-	expected := []api.SalaryGroupTotal{{Group: &api.NamedReference{ID: f.groupID, Name: "Algebra"}, CollectedMinor: 50000, EarnedMinor: 20000}}
+	expected := []api.SalaryGroupTotal{{Group: &api.NamedReference{ID: f.groupID, Name: "Algebra"}, CollectedMinor: new(int64(50000)), EarnedMinor: 20000}}
 	assert.Equal(t, expected, actual.Groups)
+}
+
+func TestOwnPerLessonSalaryHasNoCollectedAmount(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.changeTerms(f.nora.ID, "2027-03", buildLessonTerms(2500))
+	f.collectFee()
+	f.CreateDoneLesson(apitest.DoneLessonFixture{GroupID: f.groupID, TeacherID: f.nora.ID, Date: "2027-03-01"})
+
+	response := f.nora.Get("/teaching/salary?month=2027-03")
+
+	assert.Equal(t, int64(2500), apitest.Decode[api.SalaryStatement](response).Salary.EarnedMinor)
+	assert.NotContains(t, string(response.Body), "collectedMinor")
 }
 
 func TestOwnSalaryHasNoStudentNoteOrVoidedPayout(t *testing.T) {

@@ -41,7 +41,7 @@ func ListGroupSalaries(
 	for _, salary := range salaries {
 		for _, total := range toGroupTotals(rowsByTeacherMonth[teacherMonth{salary.MembershipID, salary.Month}], salary.Terms) {
 			if total.Group != nil && total.Group.ID == groupID {
-				salary.LessonCount, salary.CollectedMinor = total.LessonCount, total.CollectedMinor
+				salary.LessonCount, salary.CollectedMinor = total.LessonCount, *total.CollectedMinor
 				salary.EarnedMinor, salary.PaidMinor = total.EarnedMinor, 0
 				parts = append(parts, salary)
 			}

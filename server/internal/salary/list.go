@@ -81,7 +81,7 @@ func sumEarnedMinor(basis store.ListSalaryBasesRow) int64 {
 
 // isListed leaves out deactivated members, and admins without a salary, unless they have figures.
 func isListed(salary api.Salary, role api.Role) bool {
-	hasFigures := salary.RunningTotalMinor != 0 || salary.CollectedMinor != 0 || salary.LessonCount > 0 || salary.PaidMinor > 0
+	hasFigures := salary.RunningTotalMinor != 0 || *salary.CollectedMinor != 0 || salary.LessonCount > 0 || salary.PaidMinor > 0
 	isOnPayroll := salary.IsActive && (role == api.RoleTeacher || salary.Terms != NoTerms)
 	return hasFigures || isOnPayroll
 }

@@ -32,7 +32,7 @@ func (m MonthlySalary) toSalary(isActive bool, runningTotalMinor int64) api.Sala
 		Month:                m.Month,
 		Terms:                m.Terms,
 		LessonCount:          m.LessonCount,
-		CollectedMinor:       m.CollectedMinor,
+		CollectedMinor:       &m.CollectedMinor,
 		EarnedMinor:          m.EarnedMinor,
 		PaidMinor:            m.PaidMinor,
 		RemainingMinor:       m.RemainingMinor(),

@@ -56,9 +56,20 @@ func GetStatement(
 			})
 		}
 	}
-	return api.SalaryStatement{
-		Salary: breakdown.Salary, Groups: breakdown.Groups, Payouts: payouts, OpenMonths: breakdown.OpenMonths,
-	}, err
+	statement := api.SalaryStatement{Salary: breakdown.Salary, Groups: breakdown.Groups, Payouts: payouts, OpenMonths: breakdown.OpenMonths}
+	if statement.Salary.Terms.RateBasisPoints == 0 {
+		removeCollectedAmounts(&statement)
+	}
+	return statement, err
+}
+
+// removeCollectedAmounts is for a salary that does not depend on what students pay.
+func removeCollectedAmounts(statement *api.SalaryStatement) {
+	statement.Salary.CollectedMinor = nil
+	statement.Groups = slices.DeleteFunc(statement.Groups, func(total api.SalaryGroupTotal) bool { return total.LessonCount == 0 })
+	for index := range statement.Groups {
+		statement.Groups[index].CollectedMinor = nil
+	}
 }
 
 // loadBreakdown loads everything but the lessons.
@@ -121,14 +132,14 @@ func listGroupTotals(ctx context.Context, queries *store.Queries, courseID uuid.
 // the salary, which is rounded once.
 func toGroupTotals(rows []store.ListSalaryGroupTotalsRow, terms api.SalaryTerms) []api.SalaryGroupTotal {
 	totals := make([]api.SalaryGroupTotal, len(rows))
-	var cumulative api.SalaryGroupTotal
+	var cumulative MonthlySalary
 	for index, row := range rows {
 		cumulative.CollectedMinor += row.CollectedMinor
 		cumulative.LessonCount += row.LessonCount
 		earnedMinor := ComputeEarnedMinor(terms, cumulative.CollectedMinor, cumulative.LessonCount) - cumulative.EarnedMinor
 		cumulative.EarnedMinor += earnedMinor
 
-		totals[index] = api.SalaryGroupTotal{LessonCount: row.LessonCount, CollectedMinor: row.CollectedMinor, EarnedMinor: earnedMinor}
+		totals[index] = api.SalaryGroupTotal{LessonCount: row.LessonCount, CollectedMinor: &row.CollectedMinor, EarnedMinor: earnedMinor}
 		if row.GroupID != nil {
 			totals[index].Group = &api.NamedReference{ID: *row.GroupID, Name: *row.GroupName}
 		}

@@ -4,11 +4,11 @@ import { getErrorMessage } from '@/api/errors';
 import type { SalaryPayout } from '@/api/schema';
 import { VoidDialog } from '@/components/ledger/VoidDialog';
 import {
+  Button,
   IconTile,
   ListCard,
   ListRow,
   SectionHeader,
-  TextButton,
   useDisclosure,
   useToast,
 } from '@/components/ui';
@@ -66,9 +66,10 @@ function PayoutRow({ payout }: { payout: SalaryPayout }): ReactElement {
         isStruck={isVoid}
         trailing={
           !isVoid && (
-            <TextButton
+            <Button
               label="Void"
-              color="danger"
+              variant="secondary"
+              size="small"
               accessibilityLabel={`Void payout of ${amount}`}
               onPress={dialog.open}
             />

@@ -24,6 +24,7 @@ import { SalaryGroupTotals } from './SalaryGroupTotals';
 import { SalaryOpenMonths } from './SalaryOpenMonths';
 import { SalarySkeleton } from './SalarySkeleton';
 import { SalarySummaryCard } from './SalarySummaryCard';
+import { TeacherLink } from './TeacherLink';
 
 interface SalaryBreakdownScreenProps {
   membershipId: string;
@@ -72,7 +73,7 @@ export function SalaryBreakdownScreen({
 
   return (
     <ListScreen<SalaryEntry | SalaryLesson>
-      title={salary?.teacher.name}
+      title="Salary"
       actions={<PayslipButton membershipId={membershipId} month={month} />}
       offlineMessage={CONNECTION_REQUIRED_MESSAGE}
       query={showsEntries ? entriesQuery : breakdownQuery}
@@ -91,6 +92,7 @@ export function SalaryBreakdownScreen({
       empty={emptyStates[basis]}
       header={
         <>
+          <TeacherLink membershipId={membershipId} />
           <MonthNavigator month={month} onChange={setMonth} maxMonth={currentMonth} />
           {breakdown && (
             <>
@@ -107,6 +109,7 @@ export function SalaryBreakdownScreen({
       footer={
         <Button
           label="Record payout"
+          variant={salary && salary.remainingMinor <= 0 ? 'secondary' : 'primary'}
           disabled={!isOnline || !breakdown}
           onPress={() => router.push(`/admin/salaries/${membershipId}/payout?month=${month}`)}
         />

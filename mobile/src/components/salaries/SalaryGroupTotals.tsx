@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SalaryStatement } from '@/api/schema';
-import { IconTile, ListCard, ListRow, SectionHeader } from '@/components/ui';
+import { Avatar, ListCard, ListRow, SectionHeader } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { describeSalaryBasis } from '@/utils/salaries';
 
@@ -18,7 +18,7 @@ export function SalaryGroupTotals({
         {groups.map((total) => (
           <ListRow
             key={total.group?.id ?? 'other'}
-            leading={<IconTile icon="albums-outline" tone={total.group ? 'info' : 'neutral'} />}
+            leading={<Avatar name={total.group?.name ?? 'Other'} shape="tile" />}
             title={total.group?.name ?? 'Other'}
             subtitle={describeSalaryBasis(salary.terms, total, currency)}
             value={formatMoney(total.earnedMinor)}

@@ -40,7 +40,8 @@ function EditTeacherForm({ initialTeacher }: { initialTeacher: Teacher }): React
     defaultValues: getTeacherValues(teacher, currentMonth, currency),
   });
   const { dirtyFields } = form.formState;
-  const hasSalaryChange = dirtyFields.salaryMode || dirtyFields.rate || dirtyFields.salaryFromMonth;
+  const hasSalaryChange =
+    Object.values(dirtyFields.salary ?? {}).includes(true) || dirtyFields.salaryFromMonth;
 
   async function saveTeacher(values: TeacherFormResult): Promise<boolean> {
     const { salaryTerms: terms, salaryFromMonth: fromMonth, ...fields } = values;

@@ -154,7 +154,7 @@ function TeacherGroups({ teacher }: { teacher: Teacher }): ReactElement {
         {teacher.groups.map((group) => (
           <ListRow
             key={group.id}
-            leading={<IconTile icon="albums-outline" tone="info" />}
+            leading={<Avatar name={group.name} shape="tile" />}
             title={group.name}
             subtitle={`${formatPercent(group.shareBasisPoints)} share`}
             hasChevron

@@ -6,7 +6,6 @@ import {
   PercentField,
   SectionHeader,
   SegmentedField,
-  Text,
   TextField,
 } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
@@ -36,7 +35,7 @@ const salaryModeOptions = [
 
 export function TeacherFields({ control, hasSignedIn = false }: TeacherFieldsProps): ReactElement {
   const { currency } = useMoney();
-  const [role, salaryMode] = useWatch({ control, name: ['role', 'salaryMode'] });
+  const [role, salaryMode] = useWatch({ control, name: ['role', 'salary.mode'] });
   return (
     <>
       <TextField control={control} name="displayName" label="Full name" autoCapitalize="words" />
@@ -47,7 +46,7 @@ export function TeacherFields({ control, hasSignedIn = false }: TeacherFieldsPro
         hint={
           hasSignedIn
             ? 'The address is fixed once its owner has signed in.'
-            : 'They get access when they sign in with this Google account.'
+            : 'They sign in with this Google account.'
         }
         editable={!hasSignedIn}
         keyboardType="email-address"
@@ -55,27 +54,32 @@ export function TeacherFields({ control, hasSignedIn = false }: TeacherFieldsPro
         autoCorrect={false}
       />
       <SectionHeader title="Role" />
-      <SegmentedField control={control} name="role" label="Role" options={roleOptions} />
-      <Text variant="caption">{roleDescriptions[role]}</Text>
+      <SegmentedField
+        control={control}
+        name="role"
+        label="Role"
+        options={roleOptions}
+        hint={roleDescriptions[role]}
+      />
       <SectionHeader title="Salary" />
       <SegmentedField
         control={control}
-        name="salaryMode"
+        name="salary.mode"
         label="Salary"
         options={salaryModeOptions}
       />
       {salaryMode === 'percent' && (
         <PercentField
           control={control}
-          name="rate"
+          name="salary.rateBasisPoints"
           label="Percentage of collected fees"
-          hint="Counted from their share of what students pay each month."
+          hint="Of their share of what students pay."
         />
       )}
       {salaryMode === 'perLesson' && (
         <AmountField
           control={control}
-          name="rate"
+          name="salary.rateMinor"
           label="Amount per lesson"
           hint="Paid for each finished lesson that they taught."
           currency={currency}

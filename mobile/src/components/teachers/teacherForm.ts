@@ -1,57 +1,46 @@
 import { z } from 'zod';
 
-import type { SalaryTerms, Teacher, TeacherInput } from '@/api/schema';
+import type { Role, SalaryMode, Teacher, TeacherInput } from '@/api/schema';
 import { createAmountSchema, createRequiredTextSchema, percentSchema } from '@/utils/formSchemas';
 import { type Currency, formatAmountInput } from '@/utils/money';
 import { formatPercentInput } from '@/utils/percent';
 import { hasSalary } from '@/utils/salaries';
 
-const fieldsSchema = z.object({
-  displayName: createRequiredTextSchema('Enter a name'),
-  email: z.string().trim().pipe(z.email('Enter an e-mail address such as name@gmail.com')),
-  role: z.enum(['teacher', 'admin']),
-  salaryMode: z.enum(['percent', 'perLesson', 'none']),
-  rate: z.string(),
-  salaryFromMonth: z.string(),
-});
-
-export type TeacherFormValues = z.input<typeof fieldsSchema>;
+export interface TeacherFormValues {
+  displayName: string;
+  email: string;
+  role: Role;
+  salary: { mode: SalaryMode | 'none'; rateBasisPoints: string; rateMinor: string };
+  salaryFromMonth: string;
+}
 
 export type TeacherFormResult = Required<TeacherInput> & { salaryFromMonth: string };
-
-const noSalary: SalaryTerms = { mode: 'percent', rateBasisPoints: 0, rateMinor: 0 };
-
-function createRateSchema(
-  mode: TeacherFormValues['salaryMode'],
-  currency: Currency,
-): z.ZodType<SalaryTerms, string> {
-  switch (mode) {
-    case 'percent':
-      return percentSchema.transform((rateBasisPoints) => ({ ...noSalary, rateBasisPoints }));
-    case 'perLesson':
-      return createAmountSchema(currency).transform((rateMinor) => ({
-        ...noSalary,
-        mode,
-        rateMinor,
-      }));
-    case 'none':
-      return z.string().transform(() => noSalary);
-  }
-}
 
 export function createTeacherSchema(
   currency: Currency,
 ): z.ZodType<TeacherFormResult, TeacherFormValues> {
-  return fieldsSchema
-    .superRefine(({ salaryMode, rate }, context) => {
-      const { error } = createRateSchema(salaryMode, currency).safeParse(rate);
-      for (const { message } of error?.issues ?? []) {
-        context.addIssue({ code: 'custom', path: ['rate'], message });
-      }
+  // The form keeps the text of both rates, and only the chosen mode's counts.
+  const unusedRate = z.string().transform(() => 0);
+  const salarySchema = z.discriminatedUnion('mode', [
+    z.object({ mode: z.literal('percent'), rateBasisPoints: percentSchema, rateMinor: unusedRate }),
+    z.object({
+      mode: z.literal('perLesson'),
+      rateBasisPoints: unusedRate,
+      rateMinor: createAmountSchema(currency),
+    }),
+    z.object({ mode: z.literal('none'), rateBasisPoints: unusedRate, rateMinor: unusedRate }),
+  ]);
+  return z
+    .object({
+      displayName: createRequiredTextSchema('Enter a name'),
+      email: z.string().trim().pipe(z.email('Enter an address such as name@gmail.com')),
+      role: z.enum(['teacher', 'admin']),
+      salary: salarySchema,
+      salaryFromMonth: z.string(),
     })
-    .transform(({ salaryMode, rate, ...fields }) => ({
+    .transform(({ salary: { mode, ...rates }, ...fields }) => ({
       ...fields,
-      salaryTerms: createRateSchema(salaryMode, currency).parse(rate),
+      salaryTerms: { ...rates, mode: mode === 'none' ? 'percent' : mode },
     }));
 }
 
@@ -60,17 +49,9 @@ export function getInvitationValues(currentMonth: string): TeacherFormValues {
     displayName: '',
     email: '',
     role: 'teacher',
-    salaryMode: 'percent',
-    rate: '',
+    salary: { mode: 'percent', rateBasisPoints: '', rateMinor: '' },
     salaryFromMonth: currentMonth,
   };
-}
-
-function formatRateInput(terms: SalaryTerms, currency: Currency): string {
-  if (!hasSalary(terms)) return '';
-  return terms.mode === 'percent'
-    ? formatPercentInput(terms.rateBasisPoints)
-    : formatAmountInput(terms.rateMinor, currency);
 }
 
 export function getTeacherValues(
@@ -78,12 +59,16 @@ export function getTeacherValues(
   currentMonth: string,
   currency: Currency,
 ): TeacherFormValues {
+  const { mode, rateBasisPoints, rateMinor } = salaryTerms;
   return {
     displayName,
     email,
     role,
-    salaryMode: hasSalary(salaryTerms) ? salaryTerms.mode : 'none',
-    rate: formatRateInput(salaryTerms, currency),
+    salary: {
+      mode: hasSalary(salaryTerms) ? mode : 'none',
+      rateBasisPoints: rateBasisPoints > 0 ? formatPercentInput(rateBasisPoints) : '',
+      rateMinor: rateMinor > 0 ? formatAmountInput(rateMinor, currency) : '',
+    },
     salaryFromMonth: currentMonth,
   };
 }

@@ -17,7 +17,7 @@ WHERE groups.course_id = @course_id
       WHERE group_shares.share_version_id = groups.share_version_id
         AND group_shares.membership_id = sqlc.narg(membership_id)
   ))
-ORDER BY fold_text(groups.name), groups.id;
+ORDER BY groups.name COLLATE "und-x-icu", groups.id;
 
 -- name: GetGroupRecord :one
 SELECT * FROM groups WHERE course_id = @course_id AND id = @id;

@@ -18,7 +18,7 @@ LEFT JOIN (
     GROUP BY membership_id
 ) payouts ON payouts.membership_id = memberships.id
 WHERE memberships.course_id = @course_id
-ORDER BY fold_text(memberships.display_name), memberships.sequence_number;
+ORDER BY memberships.display_name COLLATE "und-x-icu", memberships.sequence_number;
 
 -- What each row of salary terms applies to, oldest first. Only its own mode's basis is read.
 -- Collected amounts stay apart by month, because each month is rounded on its own.
@@ -66,7 +66,7 @@ WHERE memberships.course_id = @course_id
   AND (sqlc.narg(membership_id)::uuid IS NULL OR memberships.id = sqlc.narg(membership_id))
   AND figures.month >= @first_date::date AND figures.month <= @last_date::date
 GROUP BY memberships.id, figures.month
-ORDER BY figures.month, fold_text(memberships.display_name), memberships.sequence_number;
+ORDER BY figures.month, memberships.display_name COLLATE "und-x-icu", memberships.sequence_number;
 
 -- name: ListSalaryGroupTotals :many
 SELECT groups.id AS group_id, groups.name AS group_name,

@@ -5,7 +5,7 @@ SELECT FROM courses WHERE id = @course_id FOR NO KEY UPDATE;
 -- name: ListTeachers :many
 SELECT * FROM memberships
 WHERE course_id = @course_id
-ORDER BY active DESC, fold_text(display_name), sequence_number;
+ORDER BY active DESC, display_name COLLATE "und-x-icu", sequence_number;
 
 -- name: GetTeacher :one
 SELECT * FROM memberships WHERE course_id = @course_id AND id = @id;
@@ -43,7 +43,7 @@ FROM groups
 JOIN group_shares ON group_shares.share_version_id = groups.share_version_id
 WHERE groups.course_id = @course_id AND groups.active
   AND (sqlc.narg(membership_id)::uuid IS NULL OR group_shares.membership_id = sqlc.narg(membership_id))
-ORDER BY fold_text(groups.name), groups.id;
+ORDER BY groups.name COLLATE "und-x-icu", groups.id;
 
 -- Covers every teacher when membership_id is NULL.
 -- name: ListSalaryTerms :many

@@ -81,7 +81,13 @@ function GroupEditor({ latestGroup, opensStudents }: GroupEditorProps): ReactEle
       submitLabel="Save group"
       onSubmit={submitGroup}
     >
-      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Such as Algebra 9"
+        autoCapitalize="words"
+      />
       <FieldRow>
         <TextField control={control} name="subject" label="Subject" placeholder="Optional" />
         <AmountField

@@ -3,7 +3,16 @@ import { useController } from 'react-hook-form';
 
 import type { GroupDetail, GroupSyllabusProgress, NamedReference } from '@/api/schema';
 import { StudentMultiPicker } from '@/components/students/StudentMultiPicker';
-import { Avatar, Button, ChoiceRow, IconTile, ListCard, ListRow, ListSheet } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  ChoiceRow,
+  EmptyState,
+  IconTile,
+  ListCard,
+  ListRow,
+  ListSheet,
+} from '@/components/ui';
 import { joinDetails } from '@/utils/text';
 
 import { SyllabusRow } from '../GroupLinks';
@@ -76,6 +85,7 @@ export function MembersSection({
         items={listedStudents}
         keyExtractor={(student) => student.id}
         renderItem={renderStudent}
+        empty={<EmptyState icon="people" title="No students yet" />}
         footer={
           <>
             <Button

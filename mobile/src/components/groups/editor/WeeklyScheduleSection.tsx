@@ -48,7 +48,7 @@ export function WeeklyScheduleSection({ form }: { form: GroupForm }): ReactEleme
           <ListRow
             leading={<IconTile icon="time-outline" tone="neutral" />}
             title="No times yet"
-            subtitle="Lessons are created from weekly times"
+            subtitle="Lessons follow from them"
             hasChevron
             onPress={() => openSheet()}
           />
