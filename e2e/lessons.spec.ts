@@ -59,7 +59,10 @@ function getText(page: Page, text: string | RegExp): Locator {
 async function chooseTime(page: Page, fieldName: RegExp, hour: string): Promise<void> {
   await getButton(page, fieldName).click();
   await getButton(page, 'toggle keyboard').click();
-  await page.getByRole('dialog').getByRole('textbox').first().fill(hour);
+  const hourInput = page.getByRole('dialog').getByRole('textbox').first();
+  // Focusing the input rewrites its text, which would undo the selection that `fill` makes.
+  await hourInput.click();
+  await hourInput.fill(hour);
   await getButton(page, 'Done').click();
 }
 

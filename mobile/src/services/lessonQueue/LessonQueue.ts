@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { createClientId } from '../clientId';
 import type { Unsubscribe } from '../types';
 import { type Batch, selectNextBatch } from './batch';
@@ -165,7 +167,9 @@ export class LessonQueue {
   }
 
   private setState(changes: Partial<QueueState>): void {
-    this.state = { ...this.state, ...changes };
+    const state = replaceEqualDeep(this.state, { ...this.state, ...changes });
+    if (state === this.state) return;
+    this.state = state;
     this.listeners.forEach((listener) => listener());
   }
 }
