@@ -26,6 +26,7 @@ function getLessonPath(state: LessonState, from: string, to?: string) {
 /** Stays offline, so that the demo lesson can be started again by the next entry. */
 async function teachOffline(context: ScreenshotContext): Promise<void> {
   const { page, app } = context;
+  await page.getByText(/^Starts in/).waitFor();
   await app.setOffline(true);
   await pressButton(/Start lesson/)(context);
   for (const [index, status] of ['present', 'late', 'present', 'absent', 'present'].entries()) {
