@@ -152,18 +152,17 @@ SELECT course_id, id AS lesson_id, lesson_date, state, teacher_membership_id AS 
 FROM lessons
 WHERE has_substitute;
 
--- A lesson with the names and counts that staff screens show. An absent title is empty.
+-- A lesson with the names and counts that staff screens show. An absent title is empty. Subqueries
+-- run only for the rows of a page, where joins would run for every row before the LIMIT.
 CREATE VIEW lesson_summaries AS
 SELECT lessons.*,
-       groups.name AS group_name,
-       memberships.display_name AS teacher_name,
+       (SELECT name FROM groups WHERE groups.id = lessons.group_id)::text AS group_name,
+       (SELECT display_name FROM memberships WHERE memberships.id = lessons.teacher_membership_id)::text AS teacher_name,
        coalesce((SELECT title FROM syllabus_topics WHERE syllabus_topics.id = lessons.topic_id), '')::text AS topic_title,
        coalesce((SELECT title FROM closed_ranges WHERE closed_ranges.id = lessons.closed_range_id), '')::text AS closed_range_title,
        (SELECT count(*) FROM attendance WHERE attendance.lesson_id = lessons.id)::integer AS marked_count,
        (SELECT count(*) FROM attendance WHERE attendance.lesson_id = lessons.id AND attendance.status <> 'absent')::integer AS attended_count
-FROM lessons
-JOIN groups ON groups.id = lessons.group_id
-JOIN memberships ON memberships.id = lessons.teacher_membership_id;
+FROM lessons;
 
 -- A topic is covered once a done lesson names it. covered_on is the first such lesson's date.
 CREATE VIEW covered_topics AS

@@ -94,11 +94,11 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 	jobs := []job.Job{
 		{Name: "postMonthlyCharges", Interval: 20 * time.Second, Run: services.Billing.PostDueCharges},
+		{Name: "generateLessons", Interval: time.Minute, Run: services.Lessons.GenerateDueLessons},
 		{Name: "enqueueDueReminders", Interval: 20 * time.Second, Run: services.Notifications.EnqueueDueReminders},
 		{Name: "sendDuePushes", Interval: 5 * time.Second, Run: services.Notifications.SendDuePushes},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: services.Notifications.DeleteOldNotifications},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: services.Auth.DeleteExpiredRecords},
-		{Name: "generateLessons", Interval: time.Minute, Run: services.Lessons.GenerateDueLessons},
 	}
 	return &App{Services: services, Handler: handler, Jobs: jobs}, nil
 }

@@ -102,7 +102,10 @@ func (s *Service) AssignLessonTeacher(ctx context.Context, lessonID uuid.UUID, i
 		if err := assignTeacher(ctx, queries, lesson, &input.TeacherID); err != nil {
 			return err
 		}
-		return checkTeacherIsFree(ctx, queries, *lesson, input.AllowsDoubleBooking)
+		if err := checkTeacherIsFree(ctx, queries, *lesson, input.AllowsDoubleBooking); err != nil {
+			return err
+		}
+		return auditTeacherChange(ctx, queries, admin, *lesson, s.clock.Now())
 	})
 }
 

@@ -110,6 +110,15 @@ func TestDoubleBookingATeacherNeedsConfirmation(t *testing.T) {
 	f.Admin.Put(f.getPath("/teacher"), api.LessonTeacherInput{TeacherID: omar.ID, AllowsDoubleBooking: new(true)}).RequireSuccess()
 }
 
+func TestSubstitutionIsAudited(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.assignTeacher(f.CreateTeacher("Sam Lee")).RequireSuccess()
+
+	assert.Contains(t, string(f.Admin.Get("/audit-logs").Body), "Changed the teacher of Algebra on 1 March 2027")
+}
+
 func TestAssigningTheDefaultTeacherEndsASubstitution(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -152,7 +152,7 @@ func (s *Service) checkFilters(ctx context.Context, member access.Member, groupI
 	if teacherID == nil {
 		return nil
 	}
-	_, err := s.db.IsLessonTeacherActive(ctx, store.IsLessonTeacherActiveParams{CourseID: member.Course.ID, ID: *teacherID})
+	_, err := s.db.GetTeacher(ctx, store.GetTeacherParams{CourseID: member.Course.ID, ID: *teacherID})
 	return problem.NotFoundIfNoRows(err, "teacher")
 }
 

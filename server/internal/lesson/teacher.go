@@ -3,10 +3,13 @@ package lesson
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
 	"classtally/server/api"
+	"classtally/server/internal/access"
+	"classtally/server/internal/audit"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/problem"
 )
@@ -39,19 +42,38 @@ func assignTeacher(ctx context.Context, queries *store.Queries, lesson *store.Le
 	if teacherID == nil {
 		teacherID = &regularTeachers[0].ID
 	}
-	isActive, err := queries.IsLessonTeacherActive(ctx, store.IsLessonTeacherActiveParams{CourseID: lesson.CourseID, ID: *teacherID})
+	teacher, err := queries.GetTeacher(ctx, store.GetTeacherParams{CourseID: lesson.CourseID, ID: *teacherID})
 	if err != nil {
 		return problem.NotFoundIfNoRows(err, "teacher")
 	}
-	if !isActive {
+	if !teacher.Active {
 		return problem.Invalid("teacherId", "This teacher is no longer active", "membership "+teacherID.String()+" is inactive")
 	}
 	if !hasStarted(*lesson) {
 		regularTeachers = regularTeachers[:1]
 	}
 	lesson.TeacherMembershipID = *teacherID
-	lesson.HasSubstitute = !slices.ContainsFunc(regularTeachers, func(teacher api.NamedReference) bool {
-		return teacher.ID == *teacherID
+	lesson.HasSubstitute = !slices.ContainsFunc(regularTeachers, func(regular api.NamedReference) bool {
+		return regular.ID == teacher.ID
 	})
 	return nil
+}
+
+// auditTeacherChange logs a change of teacher that is not saved yet. It gives the new teacher access
+// to the lesson, and moves a done lesson between per-lesson salaries.
+func auditTeacherChange(ctx context.Context, queries *store.Queries, admin access.Member, lesson store.Lesson, now time.Time) error {
+	stored, err := queries.GetVisibleLesson(ctx, store.GetVisibleLessonParams{CourseID: lesson.CourseID, ID: lesson.ID})
+	if err != nil || stored.TeacherMembershipID == lesson.TeacherMembershipID {
+		return err
+	}
+	teacher, err := queries.GetTeacher(ctx, store.GetTeacherParams{CourseID: lesson.CourseID, ID: lesson.TeacherMembershipID})
+	if err != nil {
+		return err
+	}
+	return audit.Record(ctx, queries, audit.Entry{
+		CourseID: lesson.CourseID, ActorID: &admin.ID, Time: now, GroupID: &lesson.GroupID, MembershipID: &teacher.ID,
+		Action:  "lesson.assignTeacher",
+		Summary: "Changed the teacher of " + stored.GroupName + " on " + lesson.LessonDate.Format("2 January 2006"),
+		Changes: []audit.Change{{Label: "Teacher", Before: audit.Text(stored.TeacherName), After: audit.Text(teacher.DisplayName)}},
+	})
 }

@@ -13,6 +13,7 @@ interface Appearance {
 const appearancesByEntity: Record<string, Appearance> = {
   payment: { icon: 'cash-outline', tone: 'success' },
   refund: { icon: 'arrow-undo-outline', tone: 'warning' },
+  lesson: { icon: 'calendar-outline', tone: 'info' },
   payout: { icon: 'wallet-outline', tone: 'warning' },
   salaryTerms: { icon: 'wallet-outline', tone: 'accent' },
   charge: { icon: 'receipt-outline', tone: 'accent' },

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { LessonDetail, LessonTopic } from '@/api/schema';
 import { Button, triggerHaptic } from '@/components/ui';
 import { useLessonChanges } from '@/hooks/useLessonChanges';
 import { getStartWindowPhase } from '@/utils/lessons';
+
+/** Below this, a row's button leaves too little room for the group's name. */
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 interface StartLessonButtonProps extends Pick<
   ComponentProps<typeof Button>,
@@ -24,10 +28,12 @@ export function StartLessonButton({
 }: StartLessonButtonProps): ReactElement {
   const { summary } = lesson;
   const changes = useLessonChanges(summary);
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = appearance.size === 'small' && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
   return (
     <Button
       {...appearance}
-      label="Start lesson"
+      label={isCramped ? 'Start' : 'Start lesson'}
       accessibilityLabel={`Start lesson, ${summary.group.name} at ${summary.startTime}`}
       disabled={getStartWindowPhase(lesson, now) !== 'open'}
       onPress={() => {

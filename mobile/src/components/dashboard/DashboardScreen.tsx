@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Dashboard } from '@/api/schema';
+import { SyncBanner } from '@/components/lessonSync/SyncBanner';
 import {
   Banner,
   EmptyState,
@@ -45,6 +46,7 @@ export function DashboardScreen(): ReactElement {
         )
       }
     >
+      <SyncBanner />
       <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => <DashboardContent dashboard={dashboard} />}
       </QueryView>

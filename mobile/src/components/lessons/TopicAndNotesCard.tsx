@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
 import type { LessonDetail, LessonTopic } from '@/api/schema';
-import { IconTile, ListCard, ListRow, OptionSheet, Text, useDisclosure } from '@/components/ui';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  type Option,
+  OptionSheet,
+  Text,
+  useDisclosure,
+} from '@/components/ui';
 import type { LessonChanges } from '@/hooks/useLessonChanges';
 import { suggestNextTopic } from '@/utils/lessons';
 import { joinDetails } from '@/utils/text';
@@ -34,15 +42,21 @@ export function TopicAndNotesCard({
     if (topics.length === 0) return 'This group has no syllabus yet';
     return isEditable && suggestedTopic ? `Next up: ${suggestedTopic.title}` : '';
   };
-  const topicOptions = topics.map((option, index) => ({
+  const createOption = (option: LessonTopic): Option<string> => ({
     value: option.id,
     label: option.title,
     description: joinDetails(
-      `Topic ${index + 1}`,
+      `Topic ${topics.indexOf(option) + 1}`,
       option.isCovered && 'Covered',
       option === suggestedTopic && 'Next up',
     ),
-  }));
+  });
+  // Covered topics go last, so that the likely choice needs no scrolling late in a course.
+  const options = [
+    { value: NO_TOPIC, label: 'No topic' },
+    ...topics.filter(({ isCovered }) => !isCovered).map(createOption),
+    ...topics.filter(({ isCovered }) => isCovered).map(createOption),
+  ];
 
   return (
     <>
@@ -72,7 +86,7 @@ export function TopicAndNotesCard({
         isOpen={topicSheet.isOpen}
         onClose={topicSheet.close}
         title="Topic covered"
-        options={[{ value: NO_TOPIC, label: 'No topic' }, ...topicOptions]}
+        options={options}
         value={topic?.id ?? NO_TOPIC}
         onSelect={(value) => changes.setTopic(value === NO_TOPIC ? undefined : value)}
       />

@@ -90,8 +90,9 @@ WHERE students.course_id = @course_id
 ORDER BY students.sort_name, students.id;
 
 -- name: ListLessonTopics :many
+-- With EXISTS, the planner may hash the covered topics of every course.
 SELECT syllabus_topics.group_id, syllabus_topics.id, syllabus_topics.title,
-       EXISTS (SELECT FROM covered_topics WHERE covered_topics.topic_id = syllabus_topics.id) AS is_covered
+       ((SELECT count(*) FROM covered_topics WHERE covered_topics.topic_id = syllabus_topics.id) > 0)::boolean AS is_covered
 FROM syllabus_topics
 WHERE syllabus_topics.course_id = @course_id AND syllabus_topics.group_id = ANY(sqlc.arg(group_ids)::uuid[])
 ORDER BY syllabus_topics.position;
@@ -141,9 +142,6 @@ WHERE course_id = @course_id AND id <> @lesson_id AND state <> 'cancelled'
   AND scheduled_start < sqlc.arg(ends_at)::timestamptz
   AND scheduled_start + make_interval(mins => duration_minutes) > sqlc.arg(starts_at)::timestamptz
 ORDER BY scheduled_start;
-
--- name: IsLessonTeacherActive :one
-SELECT active FROM memberships WHERE course_id = @course_id AND id = @id;
 
 -- name: IsLessonGroupActive :one
 SELECT active FROM groups WHERE course_id = @course_id AND id = @id;
