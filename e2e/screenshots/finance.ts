@@ -84,7 +84,7 @@ defineScreenshots('finance', [
     as: 'admin',
     path: getPaymentFormPath,
     steps: async ({ page }) => {
-      await page.getByRole('button', { name: 'Edit' }).click();
+      await page.getByRole('button', { name: 'Edit', exact: true }).click();
       await page.getByRole('textbox', { name: 'Split for Nora Hale' }).fill('50');
     },
   },
@@ -113,7 +113,7 @@ defineScreenshots('finance', [
     name: 'split-editor',
     ...receipt,
     steps: async ({ page }) => {
-      await page.getByRole('button', { name: 'Edit' }).click();
+      await page.getByRole('button', { name: 'Edit', exact: true }).click();
       await page.getByRole('textbox', { name: 'Split for Nora Hale' }).fill('60');
       await page.getByRole('textbox', { name: 'Split for Omar Reyes' }).fill('60');
     },

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { hasErrorCode } from '@/api/errors';
+import { ApiError, hasErrorCode, isUnreachable } from '@/api/errors';
 
 import { createClientId } from './clientId';
 
@@ -21,8 +21,7 @@ export interface SaveOutcome<Saved> {
 
 interface Attempt {
   clientId: string;
-  /** Absent when the server is known to hold another body under `clientId`. */
-  bodyJson?: string;
+  bodyJson: string;
 }
 
 /**
@@ -36,9 +35,10 @@ export async function saveOnce<Body, Saved>(
 ): Promise<SaveOutcome<Saved>> {
   const bodyJson = JSON.stringify(body);
   const earlierAttempt = await loadAttempt(storageKey);
-  const earlierRecord = earlierAttempt && (await findRecord(earlierAttempt, operations.findSaved));
+  const earlierRecord =
+    earlierAttempt && (await findRecord(earlierAttempt.clientId, operations.findSaved));
   if (earlierAttempt && earlierRecord) {
-    await AsyncStorage.removeItem(storageKey);
+    await storeAttempt(storageKey, undefined);
     const status = earlierAttempt.bodyJson === bodyJson ? 'saved' : 'earlierSaved';
     return { status, record: earlierRecord };
   }
@@ -48,20 +48,25 @@ export async function saveOnce<Body, Saved>(
   await storeAttempt(storageKey, { clientId, bodyJson });
   try {
     const record = await operations.send(body, clientId);
-    await AsyncStorage.removeItem(storageKey);
+    await storeAttempt(storageKey, undefined);
     return { status: 'saved', record };
   } catch (error) {
-    if (!hasErrorCode(error, 'client_id_reused')) throw error;
-    await storeAttempt(storageKey, { clientId });
-    const record = await findRecord({ clientId }, operations.findSaved);
+    // A refused body is known not to be recorded, so only the earlier attempt is still unconfirmed.
+    if (isRefusal(error)) await storeAttempt(storageKey, earlierAttempt);
+    const record =
+      hasErrorCode(error, 'client_id_reused') && (await findRecord(clientId, operations.findSaved));
     if (!record) throw error;
-    await AsyncStorage.removeItem(storageKey);
+    await storeAttempt(storageKey, undefined);
     return { status: 'earlierSaved', record };
   }
 }
 
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && !isUnreachable(error);
+}
+
 async function findRecord<Saved>(
-  { clientId }: Attempt,
+  clientId: string,
   findSaved: (clientId: string) => Promise<Saved | undefined>,
 ): Promise<Saved | undefined> {
   try {
@@ -77,6 +82,8 @@ async function loadAttempt(storageKey: string): Promise<Attempt | undefined> {
   return json === null ? undefined : (JSON.parse(json) as Attempt);
 }
 
-function storeAttempt(storageKey: string, attempt: Attempt): Promise<void> {
-  return AsyncStorage.setItem(storageKey, JSON.stringify(attempt));
+function storeAttempt(storageKey: string, attempt: Attempt | undefined): Promise<void> {
+  return attempt
+    ? AsyncStorage.setItem(storageKey, JSON.stringify(attempt))
+    : AsyncStorage.removeItem(storageKey);
 }

@@ -78,3 +78,16 @@ test('an earlier request that arrives after the look-up is reported', async () =
 
   expect(actual).toEqual({ status: 'earlierSaved', record: 'earlier' });
 });
+
+test('a refused body is not mistaken for the earlier attempt', async () => {
+  const operations = await arrangeUnconfirmedSave();
+  operations.send.mockRejectedValue(
+    new ApiError({ status: 422, code: 'invalid', title: '', detail: '', errors: [] }),
+  );
+  await expect(saveOnce(STORAGE_KEY, 40, operations)).rejects.toThrow('invalid');
+  operations.findSaved.mockResolvedValue('earlier');
+
+  const actual = await saveOnce(STORAGE_KEY, 40, operations);
+
+  expect(actual.status).toBe('earlierSaved');
+});

@@ -25,11 +25,13 @@ export function AuditLogRow({ log }: { log: AuditLog }): ReactElement {
         onPress={subjectPath === undefined ? undefined : () => router.push(subjectPath)}
       />
       {(log.changes.length > 0 || log.reason !== '') && (
-        <View className="-mt-1 gap-0.5 pb-3 pl-[52px]">
+        <View className="-mt-1 flex-row flex-wrap gap-x-3 gap-y-0.5 pb-3 pl-[52px]">
           {log.changes.map((change, index) => (
             <AuditChangeLine key={index} change={change} />
           ))}
-          {log.reason !== '' && <Text variant="caption" color="text">{`“${log.reason}”`}</Text>}
+          {log.reason !== '' && (
+            <Text variant="caption" color="text" className="w-full">{`“${log.reason}”`}</Text>
+          )}
         </View>
       )}
     </View>
@@ -45,7 +47,7 @@ function AuditChangeLine({ change }: { change: AuditChange }): ReactElement {
     <View
       accessible
       accessibilityLabel={`${change.label}: ${description}`}
-      className="flex-row flex-wrap items-center gap-x-1.5"
+      className="max-w-full flex-row flex-wrap items-center gap-x-1"
     >
       <Text variant="caption">{change.label}:</Text>
       {before !== undefined && (

@@ -10,6 +10,7 @@ import {
   ListRow,
   SectionHeader,
   SegmentedBar,
+  Skeleton,
   StatRow,
   Text,
 } from '@/components/ui';
@@ -21,12 +22,28 @@ import type { CashPeriod } from './cashPeriod';
 import { paymentMethodTones } from './paymentMethodTones';
 
 interface CashTotalsCardProps {
-  totals: CashTotals;
+  /** Undefined while the period is loading. */
+  totals: CashTotals | undefined;
   unit: CashPeriod['unit'];
   onUnitChange: (unit: CashPeriod['unit']) => void;
 }
 
 export function CashTotalsCard({ totals, unit, onUnitChange }: CashTotalsCardProps): ReactElement {
+  return (
+    <Card variant="outlined">
+      <View className="-mb-3 -mt-2 flex-row items-center gap-1.5">
+        <Text variant="caption" className="flex-1">
+          {totals ? formatCount(totals.paymentCount, 'payment') : 'Payments'}
+        </Text>
+        <Chip label="Day" isSelected={unit === 'day'} onPress={() => onUnitChange('day')} />
+        <Chip label="Month" isSelected={unit === 'month'} onPress={() => onUnitChange('month')} />
+      </View>
+      {totals ? <CashFigures totals={totals} /> : <Skeleton className="mt-2 h-9 w-1/2" />}
+    </Card>
+  );
+}
+
+function CashFigures({ totals }: { totals: CashTotals }): ReactElement {
   const { formatMoney } = useMoney();
   const methods = totals.methods.map(({ method, netMinor }) => ({
     label: paymentMethodLabels[method],
@@ -35,19 +52,12 @@ export function CashTotalsCard({ totals, unit, onUnitChange }: CashTotalsCardPro
     valueLabel: formatMoney(netMinor),
   }));
   return (
-    <Card variant="outlined">
-      <View className="flex-row flex-wrap-reverse items-end justify-between gap-x-3">
-        <View className="max-w-full">
-          <Text variant="caption">{formatCount(totals.paymentCount, 'payment')}</Text>
-          <Text variant="display">{formatMoney(totals.netMinor)}</Text>
-          {totals.refundedMinor > 0 && (
-            <Text variant="caption">After {formatMoney(totals.refundedMinor)} refunded</Text>
-          )}
-        </View>
-        <View className="-mt-1.5 flex-row gap-1.5">
-          <Chip label="Day" isSelected={unit === 'day'} onPress={() => onUnitChange('day')} />
-          <Chip label="Month" isSelected={unit === 'month'} onPress={() => onUnitChange('month')} />
-        </View>
+    <>
+      <View className="-mb-1">
+        <Text variant="display">{formatMoney(totals.netMinor)}</Text>
+        {totals.refundedMinor > 0 && (
+          <Text variant="caption">After {formatMoney(totals.refundedMinor)} refunded</Text>
+        )}
       </View>
       {totals.receivers.length > 0 && (
         <>
@@ -61,7 +71,7 @@ export function CashTotalsCard({ totals, unit, onUnitChange }: CashTotalsCardPro
           />
         </>
       )}
-    </Card>
+    </>
   );
 }
 

@@ -5,8 +5,8 @@ import {
   CardList,
   DatePickerDialog,
   EmptyState,
+  hasBlockingError,
   PeriodNavigator,
-  SkeletonCard,
   SkeletonList,
   useDisclosure,
 } from '@/components/ui';
@@ -49,7 +49,7 @@ export function CashierSection({ period, onPeriodChange }: CashierSectionProps):
               onNext={to < today ? () => onPeriodChange(shiftPeriod(period, 1, today)) : undefined}
               onPressLabel={datePicker.open}
             />
-            {totals && (
+            {!hasBlockingError(query) && (
               <CashTotalsCard
                 totals={totals}
                 unit={period.unit}
@@ -59,12 +59,7 @@ export function CashierSection({ period, onPeriodChange }: CashierSectionProps):
             {totals && <CashReceiverTotals receivers={totals.receivers} />}
           </>
         }
-        skeleton={
-          <>
-            <SkeletonCard height={190} />
-            <SkeletonList rowCount={4} />
-          </>
-        }
+        skeleton={<SkeletonList />}
         empty={
           <EmptyState
             icon="cash"

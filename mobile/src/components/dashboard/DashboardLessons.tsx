@@ -9,13 +9,17 @@ interface LessonSectionProps {
   lessons: DashboardLessons;
 }
 
+function getSeeAllLabel({ items, totalCount }: DashboardLessons): string {
+  return totalCount > items.length ? `See all ${totalCount}` : 'See all';
+}
+
 function openSchedule(): void {
   router.push('/admin/schedule');
 }
 
 export function TodayLessons({ lessons }: LessonSectionProps): ReactElement {
   const hasLessons = lessons.totalCount > 0;
-  const seeAllAction = { label: `See all ${lessons.totalCount}`, onPress: openSchedule };
+  const seeAllAction = { label: getSeeAllLabel(lessons), onPress: openSchedule };
   return (
     <>
       <SectionHeader title="Today's lessons" action={hasLessons ? seeAllAction : undefined} />
@@ -44,7 +48,7 @@ export function OverdueLessons({ lessons }: LessonSectionProps): ReactElement | 
       <SectionHeader
         title="Never started or finished"
         action={{
-          label: `See all ${lessons.totalCount}`,
+          label: getSeeAllLabel(lessons),
           onPress: () => router.push('/admin/schedule/overdue'),
         }}
       />

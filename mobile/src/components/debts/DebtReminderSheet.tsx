@@ -27,16 +27,16 @@ import { usePhoneLinks } from './usePhoneLinks';
 interface DebtReminderSheetProps {
   /** The sheet is open while this is set. */
   studentId: string | undefined;
-  onDismiss: () => void;
+  onClose: () => void;
 }
 
-export function DebtReminderSheet({ studentId, onDismiss }: DebtReminderSheetProps): ReactElement {
+export function DebtReminderSheet({ studentId, onClose }: DebtReminderSheetProps): ReactElement {
   // The content stays while the sheet slides out.
   const [lastStudentId, setLastStudentId] = useState(studentId);
   if (studentId !== undefined && studentId !== lastStudentId) setLastStudentId(studentId);
   return (
-    <Sheet isOpen={studentId !== undefined} onClose={onDismiss} title="Send a reminder">
-      {lastStudentId && <ReminderContent studentId={lastStudentId} onSent={onDismiss} />}
+    <Sheet isOpen={studentId !== undefined} onClose={onClose} title="Send a reminder">
+      {lastStudentId && <ReminderContent studentId={lastStudentId} onSent={onClose} />}
     </Sheet>
   );
 }

@@ -131,7 +131,7 @@ export function DebtsSection(): ReactElement {
       />
       <DebtReminderSheet
         studentId={remindedStudentId}
-        onDismiss={() => setRemindedStudentId(undefined)}
+        onClose={() => setRemindedStudentId(undefined)}
       />
     </>
   );

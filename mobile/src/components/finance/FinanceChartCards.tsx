@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { FinanceCharts, FinanceGroup, FinanceMonth } from '@/api/schema';
-import { BarChart, Card, DonutChart, SectionHeader, type Segment, StatRow } from '@/components/ui';
+import { BarChart, Card, DonutChart, SectionHeader, type Segment } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
 import { formatMonthName, formatShortMonth } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
@@ -13,19 +13,12 @@ export function getGroupName({ group }: FinanceGroup): string {
 }
 
 export function FinanceChartCards({ charts }: { charts: FinanceCharts }): ReactElement | null {
-  const { formatMoney } = useMoney();
   const { months, groups } = charts;
   const lastMonth = months.at(-1);
   const hasMoney = months.some((month) => month.chargedMinor !== 0 || month.collectedMinor !== 0);
   if (!lastMonth || !hasMoney) return null;
   return (
     <>
-      <StatRow
-        items={[
-          { label: 'Charged', value: formatMoney(lastMonth.chargedMinor) },
-          { label: 'Collected', value: formatMoney(lastMonth.collectedMinor), color: 'success' },
-        ]}
-      />
       <MonthsChart months={months} />
       {lastMonth.collectedMinor > 0 && <GroupsChart groups={groups} total={lastMonth} />}
     </>

@@ -4,12 +4,14 @@ import { View } from 'react-native';
 
 import type { FinanceGroup } from '@/api/schema';
 import {
+  Card,
   EmptyState,
   ListRow,
   ListScreen,
   MonthNavigator,
   ProgressBar,
   SkeletonCard,
+  StatRow,
 } from '@/components/ui';
 import { useApi } from '@/contexts/SessionContext';
 import { useCurrentMonth } from '@/hooks/useClock';
@@ -19,20 +21,40 @@ import { formatMonthName } from '@/utils/dates';
 import { FinanceChartCards, getGroupName } from './FinanceChartCards';
 
 export function FinanceChartsScreen(): ReactElement {
+  const { formatMoney } = useMoney();
   const currentMonth = useCurrentMonth();
   const [month, setMonth] = useState(currentMonth);
   const query = useApi().useQuery('get', '/finance/charts', { params: { query: { month } } });
+  const total = query.data?.months.at(-1);
   return (
     <ListScreen
       title="Charts"
-      toolbar={<MonthNavigator month={month} onChange={setMonth} maxMonth={currentMonth} />}
       query={query}
       items={query.data?.groups}
       keyExtractor={(row) => row.group?.id ?? 'other'}
       renderItem={(row) => <GroupCollectionRow row={row} />}
       getSectionTitle={() => 'Every group'}
-      header={query.data && <FinanceChartCards charts={query.data} />}
-      skeleton={[72, 290, 320].map((height) => (
+      header={
+        <>
+          <Card variant="outlined">
+            <MonthNavigator month={month} onChange={setMonth} maxMonth={currentMonth} />
+            {total && (
+              <StatRow
+                items={[
+                  { label: 'Charged', value: formatMoney(total.chargedMinor) },
+                  {
+                    label: 'Collected',
+                    value: formatMoney(total.collectedMinor),
+                    color: 'success',
+                  },
+                ]}
+              />
+            )}
+          </Card>
+          {query.data && <FinanceChartCards charts={query.data} />}
+        </>
+      }
+      skeleton={[290, 320].map((height) => (
         <SkeletonCard key={height} height={height} />
       ))}
       empty={

@@ -15,20 +15,20 @@ interface VoidFormProps {
 }
 
 interface VoidDialogProps extends VoidFormProps {
-  visible: boolean;
+  isOpen: boolean;
   title: string;
-  onDismiss: () => void;
+  onClose: () => void;
 }
 
 /** Asks for the reason of a void. It is a sheet, so that the keyboard cannot cover its field. */
 export function VoidDialog({
-  visible,
+  isOpen,
   title,
-  onDismiss,
+  onClose,
   ...formProps
 }: VoidDialogProps): ReactElement {
   return (
-    <Sheet isOpen={visible} onClose={onDismiss} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <VoidForm {...formProps} />
     </Sheet>
   );

@@ -8,9 +8,11 @@ import {
   Card,
   FieldError,
   FigureBox,
+  Icon,
   ListRow,
   SectionHeader,
   SegmentedBar,
+  Text,
   TextButton,
   useDisclosure,
 } from '@/components/ui';
@@ -67,7 +69,15 @@ export function SplitEditor({
           value: parseLineAmount(line, currency) ?? 0,
         }))}
       />
-      <FieldError message={message} />
+      {/* One of the two is always there, so that the fields do not move while they are typed in. */}
+      {message === undefined ? (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="checkmark-circle" size={17} color="success" />
+          <Text variant="caption">Adds up to {formatMoney(totalMinor)}</Text>
+        </View>
+      ) : (
+        <FieldError message={message} />
+      )}
       <View className="-my-1.5">
         {draft.map((line) => (
           <SplitDraftRow

@@ -76,8 +76,8 @@ export function VoidCashRecordDialog({
 
   return (
     <VoidDialog
-      visible={isOpen}
-      onDismiss={closeDialog}
+      isOpen={isOpen}
+      onClose={closeDialog}
       title={`Void this ${kind}?`}
       message={message}
       confirmLabel={confirmLabel}

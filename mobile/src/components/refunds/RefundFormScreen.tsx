@@ -19,12 +19,13 @@ export function RefundFormScreen({ studentId, chargeId }: RefundFormScreenProps)
     params: { path: { id: studentId } },
   });
   if (dueQuery.data && chargesQuery.data) {
+    const paidCharges = chargesQuery.data.items.filter((charge) => charge.paidMinor > 0);
     return (
       <RefundForm
         student={dueQuery.data.student}
         balanceMinor={dueQuery.data.balanceBeforeMinor}
-        paidCharges={chargesQuery.data.items.filter((charge) => charge.paidMinor > 0)}
-        initialChargeId={chargeId}
+        paidCharges={paidCharges}
+        initialChargeId={paidCharges.find((charge) => charge.id === chargeId)?.id}
       />
     );
   }

@@ -77,8 +77,8 @@ function PayoutRow({ payout }: { payout: SalaryPayout }): ReactElement {
         }
       />
       <VoidDialog
-        visible={dialog.isOpen}
-        onDismiss={dialog.close}
+        isOpen={dialog.isOpen}
+        onClose={dialog.close}
         title="Void this payout?"
         message={`${amount} will no longer count as paid to ${payout.teacher.name} for ${formatMonth(payout.month)}. The record stays visible, struck through.`}
         confirmLabel="Void payout"

@@ -66,7 +66,7 @@ export function StudentBalanceCard({ student }: { student: StudentDetail }): Rea
       </View>
       <DebtReminderSheet
         studentId={reminder.isOpen ? student.id : undefined}
-        onDismiss={reminder.close}
+        onClose={reminder.close}
       />
     </Card>
   );
