@@ -75,7 +75,10 @@ func TestPreviewGivesTotalsAndStoresNothing(t *testing.T) {
 	assert.Equal(t, api.ImportTotals{
 		StudentCount: 3, EnrollmentCount: 3, OpeningDebtMinor: 246275, OpeningCreditMinor: 3500, MonthlyFeesMinor: 24500,
 	}, preview.Totals)
-	assert.Equal(t, []api.ImportSkippedRow{{RowNumber: 8, Text: "Total · $2,427.75", Reason: "A total, not a student"}}, preview.SkippedRows)
+	assert.Equal(t, []api.ImportSkippedRow{
+		{RowNumber: 1, Text: "Autumn term students", Reason: "Above the column names"},
+		{RowNumber: 8, Text: "Total · $2,427.75", Reason: "A total, not a student"},
+	}, preview.SkippedRows)
 	assert.Empty(t, listStudents(course))
 }
 

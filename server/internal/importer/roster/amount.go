@@ -84,8 +84,7 @@ func (p amountParser) parseText(text string) (value *big.Rat, message string) {
 	var ok bool
 	if tail := threeDigitTailPattern.FindStringSubmatch(digits); tail != nil {
 		if value, ok = p.parseThreeDigitTail(digits, rune(tail[1][0])); !ok {
-			return nil, fmt.Sprintf("can be read in two ways. Write %s without a separator, or write %s0",
-				extractDigits(digits), digits)
+			return nil, fmt.Sprintf("can be read in two ways. Write %s, or round the fraction", extractDigits(digits))
 		}
 	} else if value, ok = parseEitherDecimal(digits); !ok {
 		return nil, notAnAmount

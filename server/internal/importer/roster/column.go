@@ -28,6 +28,8 @@ const (
 	FieldOpeningBalance Field = "openingBalance"
 )
 
+func (f Field) isName() bool { return f == FieldFullName || f == FieldFirstName || f == FieldLastName }
+
 // Header words are matched as prefixes of folded words, which covers plurals and case endings.
 // The languages are English, Azerbaijani, Turkish, Russian, German, Spanish and French.
 var (

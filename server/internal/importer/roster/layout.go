@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"classtally/server/internal/importer/spreadsheet"
+	"classtally/server/internal/phone"
 )
 
 const sampleCount = 3
@@ -44,7 +45,7 @@ func (l Layout) FindColumn(field Field) int {
 
 // HasName reports whether a column holds the student's name or a part of it.
 func (l Layout) HasName() bool {
-	return l.FindColumn(FieldFullName) >= 0 || l.FindColumn(FieldFirstName) >= 0 || l.FindColumn(FieldLastName) >= 0
+	return slices.ContainsFunc(l.Columns, func(column Column) bool { return column.Field.isName() })
 }
 
 // DescribeRow returns the values of row, shortened to one line.
@@ -89,33 +90,45 @@ func ResolveLayout(table spreadsheet.Table, choice LayoutChoice) Layout {
 			columns[index].Field = fields[index]
 		}
 	}
-	return Layout{HeaderRowNumber: header.Number, Columns: columns}
+	layout := Layout{HeaderRowNumber: header.Number, Columns: columns}
+	if choice.Fields == nil {
+		layout.correctParentColumn()
+	}
+	return layout
 }
 
-// findHeaderRow returns the row of head that names the most fields. Where none is recognized, it is
-// the first row that is wider than a title, unless that row holds data; then it is the zero Row.
+// findHeaderRow returns the row of head that names the student and the most other fields. Without
+// one, it is the first row that is wider than a title, or the zero Row when that row holds data.
 func findHeaderRow(head []spreadsheet.Row) spreadsheet.Row {
 	widestValueCount := 0
 	for _, row := range head {
 		widestValueCount = max(widestValueCount, row.CountValues())
 	}
 	var header spreadsheet.Row
-	bestMappedCount := -1
+	// One recognized word may be a title, such as "Students", unless the table has one column.
+	bestMappedCount := min(widestValueCount-1, 1)
 	for _, row := range head {
-		mappedCount := countMappedFields(guessFields(row))
-		isWide := 2*row.CountValues() > widestValueCount
-		if mappedCount < 2 && !isWide {
-			continue
-		}
-		if mappedCount < 2 && slices.ContainsFunc(row.Cells, isNumericCell) {
-			break
-		}
-		// A single recognized word below an earlier candidate is more likely a name or a group.
-		if mappedCount > bestMappedCount && (mappedCount >= 2 || bestMappedCount < 0 || widestValueCount == 1) {
+		fields := guessFields(row)
+		if mappedCount := countMappedFields(fields); mappedCount > bestMappedCount && slices.ContainsFunc(fields, Field.isName) {
 			header, bestMappedCount = row, mappedCount
 		}
 	}
-	return header
+	if header.Number > 0 {
+		return header
+	}
+	index := slices.IndexFunc(head, func(row spreadsheet.Row) bool { return 2*row.CountValues() > widestValueCount })
+	if index < 0 || slices.ContainsFunc(head[index].Cells, isNumericCell) {
+		return spreadsheet.Row{}
+	}
+	return head[index]
+}
+
+// correctParentColumn reads a column headed only "Parent" as phones when that is what it holds.
+func (l Layout) correctParentColumn() {
+	index := l.FindColumn(FieldParentName)
+	if index >= 0 && l.FindColumn(FieldParentPhone) < 0 && slices.ContainsFunc(l.Columns[index].Samples, phone.IsValid) {
+		l.Columns[index].Field = FieldParentPhone
+	}
 }
 
 func isNumericCell(cell spreadsheet.Cell) bool { return numericCellPattern.MatchString(cell.Text) }

@@ -23,6 +23,7 @@ func TestFieldsAreGuessedFromHeaders(t *testing.T) {
 		"Name,Surname,Group name,Amount due":           {"firstName", "lastName", "group", "openingBalance"},
 		"Ad Soyad,Valideynin telefonu,Qrup,Endirim":    {"fullName", "parentPhone", "group", "discount"},
 		"ФИО,Телефон,ФИО родителя,Задолженность":       {"fullName", "phone", "parentName", "openingBalance"},
+		"Name,Parent\nRobin,0550000201":                {"fullName", "parentPhone"},
 		"Nom,Prénom,Téléphone,Téléphone 2":             {"lastName", "firstName", "phone", "ignored"},
 	} {
 		assert.Equal(t, expected, listFields(roster.ResolveLayout(readTable(t, []byte(header)), roster.LayoutChoice{})), header)
@@ -32,10 +33,12 @@ func TestFieldsAreGuessedFromHeaders(t *testing.T) {
 func TestHeaderRowIsFound(t *testing.T) {
 	t.Parallel()
 	for content, expected := range map[string]int{
-		"Student list\n\nName,Phone\nRobin,0550000101": 3,
-		"名簿\n氏名,電話,組\nRobin,0550000101,Class A":        2,
-		"Name\nRobin\nNoor":                 1,
-		"Robin,0550000101\nNoor,0550000102": 0,
+		"Student list\n\nName,Phone\nRobin,0550000101":     3,
+		"名簿\n氏名,電話,組\nRobin,0550000101,Class A":            2,
+		"Printed,12.01.2027\nName,Phone\nRobin,0550000101": 2,
+		"Imię,Klasa\nOwen,Class A":                         1,
+		"Name\nRobin\nNoor":                                1,
+		"Robin,0550000101\nNoor,0550000102":                0,
 	} {
 		assert.Equal(t, expected, roster.ResolveLayout(readTable(t, []byte(content)), roster.LayoutChoice{}).HeaderRowNumber, content)
 	}

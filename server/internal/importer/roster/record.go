@@ -57,6 +57,12 @@ func ParseRecords(table spreadsheet.Table, layout Layout, options RecordOptions)
 
 	var records []Record
 	var skippedRows []SkippedRow
+	// Listing these shows the admin any student whom a wrong header row would lose.
+	for _, row := range table.Rows[:len(table.Rows)-len(rows)] {
+		if row.Number < layout.HeaderRowNumber {
+			skippedRows = append(skippedRows, SkippedRow{RowNumber: row.Number, Text: DescribeRow(row), Reason: "Above the column names"})
+		}
+	}
 	for index, row := range rows {
 		record := parser.parseRecord(row)
 		reason := parser.findSkipReason(row, record)

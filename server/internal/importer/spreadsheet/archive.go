@@ -15,6 +15,9 @@ const (
 	// excelize decodes every part but the sheets and shared strings into structures many times its
 	// size.
 	maxDecodedPartBytes = 4 << 20
+	// Reading takes time by the XML tag, also for cells that are formatted but empty. A cell takes
+	// four tags, so this allows the row limit at 40 columns.
+	maxTagCount = 2_000_000
 )
 
 var (
@@ -40,14 +43,41 @@ func inspectArchive(content []byte) error {
 		}
 		remainingBytes -= part.UncompressedSize64
 	}
-	for _, part := range archive.File {
-		if isSheetPart(part) {
-			if err := checkFormulaResults(part); err != nil {
-				return err
-			}
+	return inspectCellParts(archive.File)
+}
+
+func inspectCellParts(parts []*zip.File) error {
+	tagCount := 0
+	for _, part := range parts {
+		if !isSheetPart(part) && !isSharedStringsPart(part) {
+			continue
+		}
+		partXML, err := readPart(part)
+		if err != nil {
+			return newUnreadableWorkbookError(err)
+		}
+		if tagCount += bytes.Count(partXML, []byte("<")); tagCount > maxTagCount {
+			return ErrWorkbookTooLarge
+		}
+		if err := checkFormulaResults(part.Name, partXML); err != nil {
+			return err
 		}
 	}
 	return nil
+}
+
+func readPart(part *zip.File) ([]byte, error) {
+	reader, err := part.Open()
+	if err != nil {
+		return nil, err
+	}
+	content := make([]byte, part.UncompressedSize64)
+	_, err = io.ReadFull(reader, content)
+	return content, errors.Join(err, reader.Close())
+}
+
+func isSharedStringsPart(part *zip.File) bool {
+	return strings.EqualFold(part.Name, "xl/sharedStrings.xml")
 }
 
 func isSheetPart(part *zip.File) bool {
@@ -55,23 +85,12 @@ func isSheetPart(part *zip.File) bool {
 }
 
 func isDecodedPart(part *zip.File) bool {
-	name := strings.ToLower(part.Name)
-	return !isSheetPart(part) && name != "xl/sharedstrings.xml" && !strings.HasPrefix(name, "xl/media/")
+	return !isSheetPart(part) && !isSharedStringsPart(part) && !strings.HasPrefix(strings.ToLower(part.Name), "xl/media/")
 }
 
 // checkFormulaResults refuses a formula that was saved without its result, as programs other than
 // spreadsheet editors do. excelize reads such a cell as empty, which would drop a debt in silence.
-func checkFormulaResults(part *zip.File) error {
-	reader, err := part.Open()
-	if err != nil {
-		return newUnreadableWorkbookError(err)
-	}
-	sheetXML := make([]byte, part.UncompressedSize64)
-	_, err = io.ReadFull(reader, sheetXML)
-	if err := errors.Join(err, reader.Close()); err != nil {
-		return newUnreadableWorkbookError(err)
-	}
-
+func checkFormulaResults(partName string, sheetXML []byte) error {
 	for {
 		match := emptyFormulaResultPattern.FindSubmatchIndex(sheetXML)
 		if match == nil {
@@ -83,7 +102,7 @@ func checkFormulaResults(part *zip.File) error {
 		if reference := cellReferencePattern.FindSubmatch(cellXML); reference != nil && !isEmptyTextResult {
 			return NewFileError(
 				fmt.Sprintf("The formula in cell %s was saved without its result. Open the file in Excel, save it, and choose it again.", reference[1]),
-				"formula %s in %s has no cached value", reference[1], part.Name)
+				"formula %s in %s has no cached value", reference[1], partName)
 		}
 		sheetXML = sheetXML[match[1]:]
 	}

@@ -108,8 +108,8 @@ var (
 	ErrTooManyRows = NewFileError("This file has more than 10,000 rows. Split it into smaller files.",
 		"table exceeds %d data rows", MaxDataRowCount)
 	ErrWorkbookTooLarge = NewFileError(
-		"This workbook is too large once unpacked. Copy the student list into a new workbook, and choose that.",
-		"workbook exceeds %d unzipped bytes or %d parts", MaxUnzippedBytes, maxPartCount)
+		"This workbook is too large. Copy the students, up to 10,000 rows, into a new workbook and choose that.",
+		"workbook exceeds %d unzipped bytes, %d parts or %d XML tags", MaxUnzippedBytes, maxPartCount, maxTagCount)
 )
 
 // Read parses content by its signature, whatever the file's name. Every error is a *FileError.

@@ -61,7 +61,8 @@ func TestRefusalsSayWhatToDo(t *testing.T) {
 		"line length":      {bytes.Repeat([]byte(","), 1<<20), "line that is too long"},
 		"column count":     {bytes.Repeat([]byte("a,"), 101), "more than 100 columns"},
 		"row count":        {bytes.Repeat([]byte("a\n"), 2_000_000), "more than 10,000 rows"},
-		"unzipped size":    {createWorkbookWithRows(t, strings.Repeat(" ", spreadsheet.MaxUnzippedBytes)), "too large once unpacked"},
+		"unzipped size":    {createWorkbookWithRows(t, strings.Repeat(" ", spreadsheet.MaxUnzippedBytes)), "workbook is too large"},
+		"cell count":       {createWorkbookWithRows(t, "<row>"+strings.Repeat("<c/>", 2_000_000)+"</row>"), "workbook is too large"},
 		"uncached formula": {createWorkbookWithRows(t, `<row r="2"><c r="B2"><f>1+2</f><v></v></c></row>`), "formula in cell B2"},
 	} {
 		_, err := spreadsheet.Read(testCase.content, options)

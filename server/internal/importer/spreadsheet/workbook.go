@@ -53,6 +53,9 @@ func readWorkbook(content []byte, options Options) (Table, error) {
 
 // chooseSheet returns the first of the sheets with the highest score.
 func chooseSheet(file *excelize.File, sheetNames []string, scoreSheet func([]Row) int) string {
+	if len(sheetNames) == 1 {
+		return sheetNames[0]
+	}
 	bestName, bestScore := sheetNames[0], math.MinInt
 	for _, sheetName := range sheetNames {
 		head, err := readSheet(file, sheetName, HeadRowCount)
