@@ -11,7 +11,7 @@ export interface PricingChoice {
 
 export interface JoinChoice {
   startDate: string;
-  /** Empty for the default. It applies only to a start in an earlier month. */
+  /** Empty for the default: the month of the start, or the current one when that is later. */
   firstBillingMonth: string;
   pricing: PricingChoice;
 }
@@ -38,10 +38,23 @@ export function createLeaveChoice(startDate: string, today: string): LeaveChoice
   return { endDate: startDate > today ? shiftDate(startDate, -1) : today, pricing: proratedChoice };
 }
 
-/** Moves the start, and drops a first billing month that would precede it. */
-export function changeStartDate(choice: JoinChoice, startDate: string): JoinChoice {
-  const isStillValid = choice.firstBillingMonth >= getMonthOf(startDate);
-  return { ...choice, startDate, firstBillingMonth: isStillValid ? choice.firstBillingMonth : '' };
+/**
+ * Moves the start. Billing follows it to a later month, and to an earlier one only as far as the
+ * current month.
+ */
+export function changeStartDate(choice: JoinChoice, startDate: string, today: string): JoinChoice {
+  let billedFrom = choice.firstBillingMonth;
+  if (billedFrom === '') return { ...choice, startDate };
+  const currentMonth = getMonthOf(today);
+  if (billedFrom === getMonthOf(choice.startDate) && billedFrom > currentMonth) {
+    billedFrom = currentMonth;
+  }
+  const startMonth = getMonthOf(startDate);
+  return {
+    ...choice,
+    startDate,
+    firstBillingMonth: startMonth > billedFrom ? startMonth : billedFrom,
+  };
 }
 
 export function toPricingChoice(

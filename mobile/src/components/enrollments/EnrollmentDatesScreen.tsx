@@ -5,7 +5,6 @@ import { CorrectionScreen } from '@/components/charges/CorrectionScreen';
 import { SectionHeader } from '@/components/ui';
 import { useApiClient } from '@/contexts/SessionContext';
 import { useMoney } from '@/hooks/useMoney';
-import { getMonthOf } from '@/utils/calendar';
 import {
   type JoinChoice,
   type LeaveChoice,
@@ -41,8 +40,7 @@ function EnrollmentDatesForm({ student, enrollment }: EnrollmentFormProps): Reac
   });
   const join = useController({ control: form.control, name: 'join' }).field;
   const leave = useController({ control: form.control, name: 'leave' }).field;
-  const { startDate } = join.value;
-  const firstBillingMonth = join.value.firstBillingMonth || getMonthOf(startDate);
+  const { startDate, firstBillingMonth } = join.value;
   const startPricing = toMonthPricing(join.value.pricing, currency);
   const endDate = leave.value.endDate || undefined;
   const endPricing = endDate ? toMonthPricing(leave.value.pricing, currency) : undefined;
@@ -67,7 +65,7 @@ function EnrollmentDatesForm({ student, enrollment }: EnrollmentFormProps): Reac
       <JoinFields
         groupId={enrollment.group.id}
         discountBasisPoints={student.discountBasisPoints}
-        value={{ ...join.value, firstBillingMonth }}
+        value={join.value}
         onChange={join.onChange}
       />
       <SectionHeader title="Leaving" />

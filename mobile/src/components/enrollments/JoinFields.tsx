@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 
 import { DateInput, MonthInput } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
-import { getMonthOf } from '@/utils/calendar';
+import { getMonthOf, shiftMonth } from '@/utils/calendar';
 import { changeStartDate, type JoinChoice } from '@/utils/enrollmentChoice';
 
 import { PricingFields } from './PricingFields';
 
 interface JoinFieldsProps {
   groupId: string;
-  /** Undefined for several students, whose amounts are then shown before discounts. */
-  discountBasisPoints: number | undefined;
+  discountBasisPoints: number;
   value: JoinChoice;
   onChange: (value: JoinChoice) => void;
 }
@@ -24,6 +23,7 @@ export function JoinFields({
 }: JoinFieldsProps): ReactElement {
   const today = useToday();
   const { startDate, firstBillingMonth } = value;
+  const startMonth = getMonthOf(startDate);
   const currentMonth = getMonthOf(today);
   return (
     <>
@@ -31,15 +31,15 @@ export function JoinFields({
         label="First day"
         today={today}
         value={startDate}
-        onChange={(date) => onChange(changeStartDate(value, date))}
+        onChange={(date) => onChange(changeStartDate(value, date, today))}
       />
-      {getMonthOf(startDate) < currentMonth && (
+      {(startMonth < currentMonth || startMonth < firstBillingMonth) && (
         <MonthInput
           label="First month to charge"
           hint="Earlier months are not charged."
           today={today}
-          minMonth={getMonthOf(startDate)}
-          maxMonth={firstBillingMonth > currentMonth ? firstBillingMonth : currentMonth}
+          minMonth={startMonth}
+          maxMonth={shiftMonth(currentMonth, 1)}
           value={firstBillingMonth || currentMonth}
           onChange={(month) => onChange({ ...value, firstBillingMonth: month })}
         />
@@ -49,9 +49,8 @@ export function JoinFields({
           groupId,
           startDate,
           firstBillingMonth: firstBillingMonth || undefined,
-          discountBasisPoints: discountBasisPoints ?? 0,
+          discountBasisPoints,
         }}
-        remark={discountBasisPoints === undefined ? 'before discounts' : undefined}
         value={value.pricing}
         onChange={(pricing) => onChange({ ...value, pricing })}
       />

@@ -15,17 +15,10 @@ interface PricingFieldsProps {
   quoteInput: EnrollmentQuoteInput;
   value: PricingChoice;
   onChange: (value: PricingChoice) => void;
-  /** Follows the heading, such as "before discounts". */
-  remark?: string;
 }
 
 /** The choice of what a first or last month costs: its part, the full fee or a typed amount. */
-export function PricingFields({
-  quoteInput,
-  value,
-  onChange,
-  remark,
-}: PricingFieldsProps): ReactElement {
+export function PricingFields({ quoteInput, value, onChange }: PricingFieldsProps): ReactElement {
   const { currency, formatMoney, formatAmountInput } = useMoney();
   const today = useToday();
   const { data: quote, error, refetch } = useEnrollmentQuote(quoteInput);
@@ -47,7 +40,7 @@ export function PricingFields({
   return (
     <>
       <Text variant="caption" className="-mb-2 px-1">
-        {[`Charge for ${monthName}`, remark].filter(Boolean).join(', ')}
+        Charge for {monthName}
       </Text>
       <ListCard>
         {proration && (

@@ -19,6 +19,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDocumentShare } from '@/hooks/useDocumentShare';
 import { useMoney } from '@/hooks/useMoney';
 import { usePortalStatement } from '@/hooks/usePortal';
+import { hasSeveralGroups } from '@/utils/statement';
 
 import type { PortalTabProps } from './PortalTab';
 import { summarizeBalance } from './portalText';
@@ -27,6 +28,7 @@ export function PortalBalanceScreen({ student, childSwitcher }: PortalTabProps):
   const query = usePortalStatement(student.id);
   const { shareDocument, isSharing } = useDocumentShare();
   const statement = query.data;
+  const showsGroup = hasSeveralGroups(statement?.entries ?? []);
   const hasEntries = statement !== undefined && statement.entries.length > 0;
 
   return (
@@ -58,6 +60,7 @@ export function PortalBalanceScreen({ student, childSwitcher }: PortalTabProps):
       renderItem={(entry) => (
         <StatementRow
           entry={entry}
+          showsGroup={showsGroup}
           onPress={
             entry.kind === 'payment'
               ? () => router.push(`/portal/receipts/${entry.recordId}`)

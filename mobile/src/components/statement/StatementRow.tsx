@@ -62,7 +62,7 @@ export function StatementRow({
     `${formatMoney(adjustment.amountBeforeMinor)} to ${formatMoney(adjustment.amountAfterMinor)}`;
   const context = joinDetails(formatShortDate(entry.date, today), groupName, change);
   // The explanation shares a line only with the date, so that it does not break in the middle.
-  const needsOwnLine = Boolean(groupName || change || entry.breakdown?.proration);
+  const needsOwnLine = Boolean(groupName || change || entry.note || entry.breakdown?.proration);
   const subtitle = [context, explanation].filter(Boolean).join(needsOwnLine ? '\n' : ' · ');
   const { amount, word } = describeBalance(entry.balanceMinor);
   const balance = { owes: `owes ${amount}`, credit: `${amount} credit`, settled: word }[word];
@@ -70,6 +70,7 @@ export function StatementRow({
     <ListRow
       {...rowProps}
       subtitle={subtitle}
+      subtitleLineCount={8}
       value={formatMoney(entry.amountMinor)}
       valueColor={entry.amountMinor < 0 ? 'success' : 'text'}
       valueCaption={entry.isVoided ? 'voided' : balance}

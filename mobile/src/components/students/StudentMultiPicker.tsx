@@ -7,13 +7,10 @@ import { formatCount } from '@/utils/text';
 import { describeStudentGroups } from './StudentRow';
 import { StudentSearchSheet, type StudentSheetProps } from './StudentSearchSheet';
 
-/** The discount is absent for a student who came in through `selected`. */
-export type PickedStudent = NamedReference & { discountBasisPoints?: number };
-
 interface StudentMultiPickerProps extends StudentSheetProps {
   /** The students who are ticked each time the sheet opens. */
-  selected?: readonly PickedStudent[];
-  onConfirm: (students: PickedStudent[]) => void;
+  selected?: readonly NamedReference[];
+  onConfirm: (students: NamedReference[]) => void;
 }
 
 /** A sheet for choosing several students. It closes on confirmation. */
@@ -31,11 +28,11 @@ export function StudentMultiPicker({
   }
 
   const isPicked = (id: string): boolean => picked.some((student) => student.id === id);
-  const toggleStudent = ({ id, fullName, discountBasisPoints }: StudentSummary): void =>
+  const toggleStudent = ({ id, fullName }: StudentSummary): void =>
     setPicked(
       isPicked(id)
         ? picked.filter((student) => student.id !== id)
-        : [...picked, { id, name: fullName, discountBasisPoints }],
+        : [...picked, { id, name: fullName }],
     );
 
   return (

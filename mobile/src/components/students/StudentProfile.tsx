@@ -25,6 +25,7 @@ export function StudentProfile({ student }: { student: StudentDetail }): ReactEl
       onPress: () => void startCall(phone),
     }));
   const onlyCall = calls.length === 1 ? calls[0] : undefined;
+  const isNameLong = student.fullName.length > 24;
   const groupNames = student.enrollments.filter(isOpenEnrollment).map(({ group }) => group.name);
 
   return (
@@ -32,7 +33,7 @@ export function StudentProfile({ student }: { student: StudentDetail }): ReactEl
       <View className="flex-row items-center gap-3">
         <Avatar name={student.fullName} size={60} />
         <View className="flex-1">
-          <Text variant="heading" accessibilityRole="header" numberOfLines={3}>
+          <Text variant={isNameLong ? 'section' : 'heading'} accessibilityRole="header">
             {student.fullName}
           </Text>
           <Text variant="caption">

@@ -13,6 +13,7 @@ export interface ListRowProps extends Pick<
   title: string;
   titleColor?: ForegroundColor;
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   value?: string;
   valueColor?: ForegroundColor;
@@ -30,6 +31,7 @@ export function ListRow({
   isStruck = false,
   titleColor = isStruck ? 'muted' : 'text',
   subtitle,
+  subtitleLineCount = 3,
   leading,
   value,
   valueColor = 'text',
@@ -46,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}
