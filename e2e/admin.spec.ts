@@ -71,3 +71,53 @@ test('check 8: 40% of 500 in splits is a salary of 200', async ({ page, app, ser
   await expect(salary).toContainText('40% of $500');
   await expect(salary.getByText('$200', { exact: true })).toBeVisible();
 });
+
+test('check 5: a fee of 100 with a 10% discount charges 90 when the month begins', async ({
+  page,
+  app,
+  server,
+}) => {
+  const admin = await server.createCourse();
+  await createGroupOf(admin, await inviteTeacher(admin, 'Nora Hale'), { monthlyFeeMinor: 100_00 });
+  await app.signIn(admin, '/admin/students/new');
+
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Adam Novak');
+  await page.getByRole('textbox', { name: 'Discount' }).fill('10');
+  await page.getByRole('button', { name: 'Add group' }).click();
+  await page.getByRole('radio', { name: 'Algebra' }).click();
+  await expect(page.getByRole('radio', { name: /5 of 9 lessons \$50/ })).toBeChecked();
+  await page.getByRole('button', { name: 'Save student' }).click();
+  await expect(page.getByRole('heading', { name: 'Adam Novak' })).toBeVisible();
+
+  await server.setClock('2027-04-01T00:00:00Z');
+  await server.runJobs();
+  await app.open(page.url());
+
+  await expect(page.getByRole('button', { name: /^April fee/ })).toContainText('$100 less 10%$90');
+});
+
+test('check 7: debt before a frozen month is carried, and credited to its own teachers', async ({
+  page,
+  app,
+  server,
+}) => {
+  const { admin, studentId } = await createBillingCourse(server);
+  await app.signIn(admin, `/admin/students/${studentId}`);
+  await page.getByRole('button', { name: 'Edit student' }).click();
+  await page.getByRole('button', { name: 'Add month' }).click();
+  await page.getByRole('button', { name: 'April 2027' }).click();
+  await page.getByRole('button', { name: 'Freeze April', exact: true }).click();
+  await page.getByRole('button', { name: 'Save student' }).click();
+  await expect(page.getByRole('button', { name: /^April frozen/ })).toBeVisible();
+
+  await server.setClock('2027-04-01T00:00:00Z');
+  await server.runJobs();
+  await app.open('/admin/finance?section=debts');
+
+  await expect(page.getByRole('heading', { name: 'Carried from frozen months' })).toBeVisible();
+  await expect(page.getByText('March · to Nora Hale and Omar Reyes')).toBeVisible();
+  await app.open(`/admin/students/${studentId}`);
+  await expect(page.getByRole('button', { name: /^April frozen/ })).toContainText('No charge');
+  await expect(page.getByRole('button', { name: /^March fee/ })).toContainText('owes $90');
+  await expect(page.getByRole('button', { name: /^April fee/ })).toHaveCount(0);
+});

@@ -1,7 +1,8 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createBillingCourse, getVisibleText } from './support/billingCourse';
 import { expect, test } from './support/fixtures';
+import { collectFee, createGroupOf, inviteTeacher } from './support/staff';
 
 async function chooseCorrection(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('button', { name: 'Correct payment' }).click();
@@ -115,4 +116,129 @@ test("Activity filters to one student's changes, with values before and after", 
   await expect(page.getByRole('button', { name: /Omar Reyes/ })).toBeHidden();
   await expect(page.getByText('“Wrong student”')).toBeVisible();
   await expect(page.getByLabel('Balance: was Nothing due, now Owes $90').first()).toBeVisible();
+});
+
+async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name }).first().click();
+}
+
+function getStatementRow(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${title} \\d`) });
+}
+
+test('lowering a paid charge shows the credit first, and explains it afterwards', async ({
+  page,
+  app,
+  server,
+}) => {
+  const course = await createBillingCourse(server);
+  await course.recordPayment(9000);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}`);
+
+  await pressButtons(page, /^March fee/, /^Adjust amount/);
+  await page.getByRole('textbox', { name: 'New amount' }).fill('60');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Ill for a week');
+  await expect(page.getByLabel('Balance after saving: $30 credit')).toBeVisible();
+  await pressButtons(page, 'Change to $60');
+
+  await expect(getVisibleText(page, /\$90 to \$60.*Ill for a week/s)).toBeVisible();
+});
+
+test('a write-off reduces a charge to what was paid', async ({ page, app, server }) => {
+  const course = await createBillingCourse(server);
+  await course.recordPayment(2000);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}`);
+
+  await pressButtons(page, /^March fee/, /^Write off/);
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Moved away');
+  await pressButtons(page, 'Write off $70');
+
+  await expect(getVisibleText(page, 'Paid $20 · $0 left')).toBeVisible();
+});
+
+test('a one-off charge joins the statement', async ({ page, app, server }) => {
+  const course = await createBillingCourse(server);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}`);
+
+  await pressButtons(page, 'More actions', /^Add a one-off charge/, /^Books$/);
+  await page.getByRole('textbox', { name: 'Amount' }).fill('25,5');
+  await pressButtons(page, 'Charge $25.50');
+
+  await expect(getStatementRow(page, 'Books')).toContainText('owes $115.50');
+});
+
+test('a transfer prorates both groups and moves the money to the new teacher', async ({
+  page,
+  app,
+  server,
+}) => {
+  const admin = await server.createCourse();
+  const oldGroup = await createGroupOf(admin, await inviteTeacher(admin, 'Nora Hale'), {
+    monthlyFeeMinor: 90_00,
+  });
+  await createGroupOf(admin, await inviteTeacher(admin, 'Omar Reyes'), {
+    name: 'Physics',
+    monthlyFeeMinor: 120_00,
+    slots: [1, 3].map((weekday) => ({ weekday, startTime: '17:00', durationMinutes: 60 })),
+  });
+  await collectFee(admin, oldGroup, 90_00);
+  await app.signIn(admin, '/admin/students');
+
+  await pressButtons(page, /Adam Novak/);
+  await page.getByRole('tab', { name: 'Groups' }).last().click();
+  await pressButtons(page, /^Algebra Since/, 'Transfer to another group');
+  await page.getByRole('radio', { name: 'Physics' }).click();
+  await expect(page.getByText('March · −$50 collected')).toBeVisible();
+  await expect(page.getByText('March · +$50 collected')).toBeVisible();
+  await pressButtons(page, /^Transfer$/);
+
+  await page.getByRole('tab', { name: 'Statement' }).click();
+  await expect(page.getByRole('button', { name: /Physics.*5 of 10 lessons/ })).toContainText('$60');
+  await expect(getVisibleText(page, 'owes $10')).toBeVisible();
+});
+
+test('correcting a start date recomputes the month', async ({ page, app, server }) => {
+  const course = await createBillingCourse(server);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}?section=groups`);
+
+  await pressButtons(page, /^Algebra Since/, 'Correct dates', /^First day/);
+  await page.getByTestId('react-native-paper-dates-day-2027-2-22').click();
+  await pressButtons(page, 'Done');
+  await expect(page.getByLabel('Balance after saving: Owes $29.03')).toBeVisible();
+  await pressButtons(page, 'Save dates');
+
+  await page.getByRole('tab', { name: 'Statement' }).click();
+  await expect(getStatementRow(page, 'March fee recalculated')).toContainText('10 of 31 days');
+});
+
+test('freezing a paid month turns it into credit, and unfreezing charges it again', async ({
+  page,
+  app,
+  server,
+}) => {
+  const course = await createBillingCourse(server);
+  await course.recordPayment(9000);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}?section=groups`);
+
+  await pressButtons(page, 'Freeze a month');
+  await expect(page.getByLabel('Balance after saving: $90 credit')).toBeVisible();
+  await pressButtons(page, /^Freeze March$/, /^March 2027.*Unfreeze/);
+  await expect(page.getByLabel('Balance after saving: Nothing due')).toBeVisible();
+  await pressButtons(page, /^Unfreeze March$/);
+
+  await page.getByRole('tab', { name: 'Statement' }).click();
+  await expect(getStatementRow(page, 'March fee frozen')).toContainText('$90 credit');
+  await expect(getStatementRow(page, 'March fee unfrozen')).toContainText('settled');
+});
+
+test('archiving a student can be undone', async ({ page, app, server }) => {
+  const course = await createBillingCourse(server);
+  await app.signIn(course.admin, `/admin/students/${course.studentId}`);
+
+  await pressButtons(page, 'More actions', /^Archive$/, 'Archive student');
+  await expect(page.getByText('This student is archived')).toBeVisible();
+  await pressButtons(page, 'Undo');
+
+  await expect(page.getByText('This student is archived')).toBeHidden();
+  await expect(page.getByRole('button', { name: /owes \$90$/ }).first()).toBeVisible();
 });
