@@ -118,17 +118,26 @@ func newLimitProblem(salary api.Salary, amountMinor int64, currencyCode string) 
 		fmt.Sprintf("amountMinor %d exceeds remainingMinor %d and isOverrideConfirmed is false", amountMinor, salary.RemainingMinor))
 }
 
-// GetPayoutByClientID returns the payout that clientID recorded. Only an admin may call it.
-func (s *Service) GetPayoutByClientID(ctx context.Context, clientID string) (api.SalaryPayout, error) {
+// GetPayoutByClientID returns the payout that clientID recorded. It takes RecordPayout's lock, so
+// that it waits for a save that is still running instead of reporting it as lost. Only an admin may
+// call it.
+func (s *Service) GetPayoutByClientID(ctx context.Context, clientID string) (payout api.SalaryPayout, err error) {
 	admin, err := access.RequireAdmin(ctx)
 	if err != nil {
-		return api.SalaryPayout{}, err
+		return payout, err
 	}
-	row, err := s.db.GetSalaryPayoutByClientID(ctx, store.GetSalaryPayoutByClientIDParams{CourseID: admin.Course.ID, ClientID: clientID})
-	if err != nil {
-		return api.SalaryPayout{}, problem.NotFoundIfNoRows(err, "payout")
-	}
-	return getPayout(ctx, s.db.Queries, admin.Course.ID, row.ID)
+	err = s.db.RunInTransaction(ctx, func(queries *store.Queries) error {
+		if err := queries.LockCourseStaff(ctx, admin.Course.ID); err != nil {
+			return err
+		}
+		row, err := queries.GetSalaryPayoutByClientID(ctx, store.GetSalaryPayoutByClientIDParams{CourseID: admin.Course.ID, ClientID: clientID})
+		if err != nil {
+			return problem.NotFoundIfNoRows(err, "payout")
+		}
+		payout, err = getPayout(ctx, queries, admin.Course.ID, row.ID)
+		return err
+	})
+	return payout, err
 }
 
 // VoidPayout excludes a payout from every total. Voiding it again changes nothing. Only an admin

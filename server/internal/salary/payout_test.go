@@ -1,14 +1,18 @@
 package salary_test
 
 import (
+	"context"
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
+	"classtally/server/internal/database/store"
 )
 
 func TestPayoutOfTheWholeSalaryNeedsNoOverride(t *testing.T) {
@@ -104,6 +108,21 @@ func TestPayoutIsFoundByItsClientID(t *testing.T) {
 	expected := f.recordPayout(input)
 
 	assert.Equal(t, expected, apitest.Decode[api.SalaryPayout](f.Admin.Get(path)))
+}
+
+func TestLookUpByClientIDWaitsForARunningSave(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	save, err := f.DB.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = save.Rollback(t.Context()) }()
+	require.NoError(t, store.New(save).LockCourseStaff(t.Context(), f.ID))
+	ctx, cancel := context.WithTimeout(t.Context(), 300*time.Millisecond)
+	defer cancel()
+
+	_, err = f.Admin.Send(ctx, http.MethodGet, "/client-ids/payouts/"+apitest.GenerateClientID(), nil)
+
+	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
 
 func TestPayoutInTheFutureIsRefusedAtItsField(t *testing.T) {
