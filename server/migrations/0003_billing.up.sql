@@ -53,6 +53,8 @@ CREATE TABLE charges (
     prorated_total        integer NOT NULL DEFAULT 1,
     -- An amount that an admin typed, adjusted or wrote off to. It replaces the breakdown.
     override_minor        bigint CHECK (override_minor BETWEEN 0 AND 1000000000000),
+    -- The override_minor that archiving found, and that restoring gives back.
+    override_before_archive_minor bigint,
     -- 'cancelled' is a month that the enrollment no longer covers. Only 'active' has an amount.
     state                 text NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'frozen', 'cancelled')),
     -- amount_minor = initial_amount_minor + the differences in charge_adjustments.
@@ -321,4 +323,9 @@ CREATE FUNCTION has_money_records(checked_course_id uuid) RETURNS boolean LANGUA
     SELECT EXISTS (SELECT FROM charges WHERE course_id = checked_course_id)
         OR EXISTS (SELECT FROM payments WHERE course_id = checked_course_id)
         OR EXISTS (SELECT FROM salary_payouts WHERE course_id = checked_course_id)
+$$;
+
+-- amount_minor * 10^exponent, rounded half away from zero and limited to the largest amount.
+CREATE FUNCTION rescale_amount(amount_minor bigint, exponent integer) RETURNS bigint LANGUAGE sql IMMUTABLE AS $$
+    SELECT least(round(amount_minor * 10::numeric ^ exponent), 1000000000000)::bigint
 $$;

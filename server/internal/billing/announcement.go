@@ -15,8 +15,8 @@ const maxEventCount = 40
 // auditMonthLayout formats a month in the summary of an audit entry.
 const auditMonthLayout = "January 2006"
 
-// addAuditEntry queues entry for Finish, which adds the course, actor, time and balance.
-func (l *Ledger) addAuditEntry(entry audit.Entry) {
+// AddAuditEntry queues entry for Finish, which adds the course, actor, time and balance.
+func (l *Ledger) AddAuditEntry(entry audit.Entry) {
 	l.pending.auditEntries = append(l.pending.auditEntries, entry)
 }
 

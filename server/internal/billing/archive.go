@@ -49,7 +49,6 @@ func (l *Ledger) RestoreGroup(ctx context.Context, groupID uuid.UUID) error {
 
 func (l *Ledger) archiveEnrollments(ctx context.Context, enrollments []store.Enrollment) error {
 	write := newEnrollmentWrite()
-	write.keepsOverrides = true
 	for _, before := range enrollments {
 		if !l.continuesAfterToday(before) {
 			continue
@@ -69,13 +68,13 @@ func (l *Ledger) archiveEnrollments(ctx context.Context, enrollments []store.Enr
 // restoreEnrollments gives each enrollment its dates back, unless that would bill an earlier month
 // again. Then the student joins anew today, so that the time in the archive costs nothing.
 func (l *Ledger) restoreEnrollments(ctx context.Context, enrollments []store.Enrollment) error {
-	enrollments = slices.DeleteFunc(enrollments, func(enrollment store.Enrollment) bool { return enrollment.StartDateBeforeArchive == nil })
+	enrollments = slices.DeleteFunc(enrollments, func(enrollment store.Enrollment) bool { return !isArchived(enrollment) })
 	roster, err := l.loadRoster(ctx, enrollments)
 	if err != nil {
 		return err
 	}
 	write := newEnrollmentWrite()
-	write.keepsOverrides = true
+	write.isRestore = true
 	for _, archived := range enrollments {
 		if !roster.students[archived.StudentID].Active || !roster.groups[archived.GroupID].Active {
 			continue

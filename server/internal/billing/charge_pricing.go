@@ -22,11 +22,18 @@ type billedPeriod struct {
 	firstDay, lastDay calendar.Date
 	isCustom          bool
 	customMinor       int64
+	// isCustomAMaximum means that the prorated amount applies when it is below customMinor.
+	isCustomAMaximum bool
 }
 
 // isWithdrawn reports whether the enrollment covers no day at all.
 func isWithdrawn(enrollment store.Enrollment) bool {
 	return enrollment.EndDate != nil && enrollment.EndDate.Before(enrollment.StartDate)
+}
+
+// isArchived reports whether archiving its student or group is what ended the enrollment.
+func isArchived(enrollment store.Enrollment) bool {
+	return enrollment.StartDateBeforeArchive != nil
 }
 
 func coversMonth(enrollment store.Enrollment, month calendar.Month) bool {
@@ -35,33 +42,33 @@ func coversMonth(enrollment store.Enrollment, month calendar.Month) bool {
 }
 
 // getBilledPeriod applies the pricing chosen on joining to the first billing month, and the one
-// chosen on leaving to the last month. In a month that is both, leaving decides.
+// chosen on leaving to the last month. In a month that is both, leaving decides, but its proration
+// never exceeds an amount that was typed on joining.
 func getBilledPeriod(enrollment store.Enrollment, month calendar.Month) billedPeriod {
 	if !coversMonth(enrollment, month) || month.Before(enrollment.FirstBillingMonth) {
 		return billedPeriod{}
 	}
-	period := billedPeriod{isBilled: true, firstDay: month.FirstDay(), lastDay: month.LastDay()}
 	mode, customMinor := api.MonthPricingModeProrated, int64(0)
 	if month == enrollment.FirstBillingMonth {
 		mode, customMinor = api.MonthPricingMode(enrollment.StartPricing), enrollment.StartAmountMinor
 	}
-	if enrollment.EndDate != nil && enrollment.EndDate.Month() == month {
-		// The end pricing of an archived enrollment belongs to end_date_before_archive.
-		endMode := api.MonthPricingMode(enrollment.EndPricing)
-		if endMode != api.MonthPricingModeProrated && enrollment.StartDateBeforeArchive == nil {
-			mode, customMinor = endMode, enrollment.EndAmountMinor
-		} else if enrollment.EndDate.Before(period.lastDay) {
-			mode = api.MonthPricingModeProrated
-		}
+	endDate := valueOr(enrollment.EndDate, month.LastDay())
+	endsEarly := endDate.Before(month.LastDay())
+	isLastMonth := enrollment.EndDate != nil && endDate.Month() == month
+	// The end pricing of an archived enrollment belongs to end_date_before_archive.
+	hasEndPricing := isLastMonth && enrollment.EndPricing != string(api.MonthPricingModeProrated) && !isArchived(enrollment)
+	if hasEndPricing {
+		mode, customMinor = api.MonthPricingMode(enrollment.EndPricing), enrollment.EndAmountMinor
 	}
 
-	switch mode {
-	case api.MonthPricingModeProrated:
+	period := billedPeriod{
+		isBilled: true, firstDay: month.FirstDay(), lastDay: month.LastDay(),
+		isCustom: mode == api.MonthPricingModeCustom, customMinor: customMinor,
+	}
+	if mode == api.MonthPricingModeProrated || (endsEarly && !hasEndPricing) {
 		period.firstDay = pickLatest(period.firstDay, enrollment.StartDate)
-		period.lastDay = pickEarliest(period.lastDay, valueOr(enrollment.EndDate, period.lastDay))
-	case api.MonthPricingModeCustom:
-		period.isCustom, period.customMinor = true, customMinor
-	case api.MonthPricingModeFull:
+		period.lastDay = pickEarliest(period.lastDay, endDate)
+		period.isCustomAMaximum = period.isCustom
 	}
 	return period
 }
@@ -81,15 +88,31 @@ func setProration(charge *store.Charge, period billedPeriod, slots []schedule.Sl
 	}
 }
 
+// applyCustomAmount replaces the charge's override with the amount that was typed for period, if any.
+func applyCustomAmount(charge *store.Charge, period billedPeriod) {
+	charge.OverrideMinor = nil
+	if period.isCustom && (!period.isCustomAMaximum || period.customMinor < computeBreakdownAmount(*charge)) {
+		charge.OverrideMinor = &period.customMinor
+	}
+}
+
 // updateOverride decides what becomes of a typed or adjusted amount when the billed period changes.
-// An adjustment outlives the change only as a reduction, so that leaving never undoes a write-off.
+// A newly typed amount replaces an adjustment. Otherwise an adjustment stays only as a reduction,
+// so that a change of dates never undoes a write-off.
 func updateOverride(charge *store.Charge, before, after billedPeriod) {
-	switch {
-	case after.isCustom:
-		charge.OverrideMinor = &after.customMinor
-	case charge.OverrideMinor == nil:
-	case before.isCustom && *charge.OverrideMinor == before.customMinor,
-		after.isBilled && *charge.OverrideMinor >= computeBreakdownAmount(*charge):
+	previousOverride := charge.OverrideMinor
+	wasAdjusted := previousOverride != nil && (!before.isCustom || *previousOverride != before.customMinor)
+	isNewlyTyped := after.isCustom && !after.isCustomAMaximum && (!before.isCustom || before.customMinor != after.customMinor)
+	applyCustomAmount(charge, after)
+	if wasAdjusted && !isNewlyTyped && (!after.isBilled || *previousOverride < computeActiveAmount(*charge)) {
+		charge.OverrideMinor = previousOverride
+	}
+}
+
+// suspendOverride stores the override for a restore, and keeps it only as a reduction.
+func suspendOverride(charge *store.Charge) {
+	charge.OverrideBeforeArchiveMinor = charge.OverrideMinor
+	if computeActiveAmount(*charge) >= computeBreakdownAmount(*charge) {
 		charge.OverrideMinor = nil
 	}
 }
@@ -98,9 +121,13 @@ func computeBreakdownAmount(charge store.Charge) int64 {
 	return money.ComputeCharge(charge.FeeMinor, charge.DiscountBasisPoints, charge.ProratedCount, charge.ProratedTotal)
 }
 
+func computeActiveAmount(charge store.Charge) int64 {
+	return valueOr(charge.OverrideMinor, computeBreakdownAmount(charge))
+}
+
 func computeAmount(charge store.Charge) int64 {
 	if charge.State != stateActive {
 		return 0
 	}
-	return valueOr(charge.OverrideMinor, computeBreakdownAmount(charge))
+	return computeActiveAmount(charge)
 }

@@ -106,7 +106,7 @@ func (l *Ledger) createOneOffCharge(ctx context.Context, input api.ChargeInput) 
 		}
 		charge.GroupID, charge.ShareVersionID = &group.ID, &group.ShareVersionID
 	}
-	l.addAuditEntry(audit.Entry{
+	l.AddAuditEntry(audit.Entry{
 		Action: "charge.create", Summary: "Added a charge: " + charge.Description, StudentID: &input.StudentID, GroupID: input.GroupID,
 		Changes: []audit.Change{{Label: "Amount", After: audit.Amount(input.AmountMinor)}, {Label: "Month", After: audit.Month(month)}},
 	})
@@ -135,7 +135,7 @@ func (l *Ledger) adjustCharge(ctx context.Context, row store.GetLedgerChargeRow,
 		return nil
 	}
 	after := before
-	after.OverrideMinor = &amountMinor
+	after.OverrideMinor, after.OverrideBeforeArchiveMinor = &amountMinor, nil
 	if amountMinor == computeBreakdownAmount(before) {
 		after.OverrideMinor = nil
 	}
@@ -144,7 +144,7 @@ func (l *Ledger) adjustCharge(ctx context.Context, row store.GetLedgerChargeRow,
 	if kind == api.ChargeAdjustmentKindWriteOff {
 		action, verb = "charge.writeOff", "Wrote off"
 	}
-	l.addAuditEntry(audit.Entry{
+	l.AddAuditEntry(audit.Entry{
 		Action: action, Reason: reason, StudentID: &before.StudentID, GroupID: before.GroupID,
 		Summary: fmt.Sprintf("%s %s for %s", verb, ToLedgerCharge(before, row.GroupName).Title, before.Month.Format(auditMonthLayout)),
 		Changes: []audit.Change{{Label: "Amount", Before: audit.Amount(before.AmountMinor), After: audit.Amount(amountMinor)}},

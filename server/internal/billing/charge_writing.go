@@ -53,7 +53,8 @@ func (l *Ledger) updateCharges(ctx context.Context, edits []chargeEdit, kind api
 			CourseID: l.course.ID, ID: after.ID, ShareVersionID: after.ShareVersionID,
 			FeeMinor: after.FeeMinor, DiscountBasisPoints: after.DiscountBasisPoints,
 			ProrationUnit: after.ProrationUnit, ProratedCount: after.ProratedCount, ProratedTotal: after.ProratedTotal,
-			OverrideMinor: after.OverrideMinor, State: after.State, AmountMinor: after.AmountMinor,
+			OverrideMinor: after.OverrideMinor, OverrideBeforeArchiveMinor: after.OverrideBeforeArchiveMinor,
+			State: after.State, AmountMinor: after.AmountMinor,
 		}
 		if after.AmountMinor != before.AmountMinor {
 			breakdownBefore, err := json.Marshal(toBreakdown(before))

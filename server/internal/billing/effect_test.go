@@ -18,7 +18,7 @@ func createPaidMonth(t *testing.T) (*fixture, api.PaymentRecord) {
 	t.Helper()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 7000)
-	return f, f.pay(9000)
+	return f, f.recordPayment(9000)
 }
 
 func TestVoidPreviewNamesEachSalaryThatChanges(t *testing.T) {
@@ -73,7 +73,7 @@ func TestCorrectionWithAStalePreviewSavesNothing(t *testing.T) {
 	t.Parallel()
 	f, payment := createPaidMonth(t)
 	preview := f.postCorrection("payments", payment.ID, "void", apitest.JSON{"dryRun": true})
-	f.pay(100)
+	f.recordPayment(100)
 
 	response := f.Admin.Post(buildPath("payments", payment.ID, "void"), apitest.JSON{"reason": "Wrong student", "ledgerVersion": preview.LedgerVersion})
 

@@ -3,6 +3,7 @@ package billing
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -43,9 +44,12 @@ func (l *Ledger) CreateEnrollments(ctx context.Context, inputs []NewEnrollment) 
 		return nil, err
 	}
 	for _, enrollment := range write.inserts {
-		l.auditEnrollment("enrollment.create", "Added to "+roster.groups[enrollment.GroupID].Name, enrollment,
-			audit.Change{Label: "Start date", After: audit.Date(enrollment.StartDate)},
-			audit.Change{Label: "Billed from", After: audit.Month(enrollment.FirstBillingMonth)})
+		changes := []audit.Change{
+			{Label: "Start date", After: audit.Date(enrollment.StartDate)},
+			{Label: "Billed from", After: audit.Month(enrollment.FirstBillingMonth)},
+		}
+		changes = append(changes, describePricingChanges(store.Enrollment{}, enrollment)...)
+		l.auditEnrollment("enrollment.create", "Added to "+roster.groups[enrollment.GroupID].Name, enrollment, changes)
 	}
 	return collectIDs(write.inserts, getEnrollmentID), nil
 }
@@ -81,7 +85,7 @@ func (l *Ledger) correctEnrollmentDates(ctx context.Context, before store.Enroll
 			return err
 		}
 	}
-	if input.EndPricing != nil || !equalPointees(after.EndDate, before.EndDate) || before.StartDateBeforeArchive != nil {
+	if input.EndPricing != nil || !equalPointees(after.EndDate, before.EndDate) || isArchived(before) {
 		if after.EndPricing, after.EndAmountMinor, err = parsePricing(input.EndPricing, "endPricing"); err != nil {
 			return err
 		}
@@ -101,7 +105,7 @@ func (l *Ledger) updateEnrollment(ctx context.Context, before, after store.Enrol
 		audit.Change{Label: "Last day", Before: describeEndDate(before), After: describeEndDate(after)},
 		audit.Change{Label: "Billed from", Before: audit.Month(before.FirstBillingMonth), After: audit.Month(after.FirstBillingMonth)},
 	)
-	l.auditEnrollment(action, summaryPrefix+roster.groups[after.GroupID].Name, after, changes...)
+	l.auditEnrollment(action, summaryPrefix+roster.groups[after.GroupID].Name, after, append(changes, describePricingChanges(before, after)...))
 	return nil
 }
 
@@ -132,9 +136,12 @@ func (l *Ledger) transferEnrollment(ctx context.Context, source store.Enrollment
 		return err
 	}
 	sourceName, targetName := roster.groups[source.GroupID].Name, roster.groups[target.GroupID].Name
-	l.auditEnrollment("enrollment.transfer", "Transferred to "+targetName, target,
-		audit.Change{Label: "Group", Before: audit.Text(sourceName), After: audit.Text(targetName)},
-		audit.Change{Label: "Start date", After: audit.Date(target.StartDate)})
+	changes := []audit.Change{
+		{Label: "Group", Before: audit.Text(sourceName), After: audit.Text(targetName)},
+		{Label: "Start date", After: audit.Date(target.StartDate)},
+	}
+	changes = slices.Concat(changes, describePricingChanges(source, ended), describePricingChanges(store.Enrollment{}, target))
+	l.auditEnrollment("enrollment.transfer", "Transferred to "+targetName, target, changes)
 	return nil
 }
 
@@ -148,12 +155,16 @@ func checkTransfer(source store.Enrollment, input api.EnrollmentTransferInput) e
 	case source.EndDate != nil && input.StartDate.After(source.EndDate.AddDays(1)):
 		return problem.Invalid("startDate", "The student has left this group by that day",
 			fmt.Sprintf("startDate %s is after the enrollment's end %s", input.StartDate, source.EndDate))
+	case input.StartDate.Month().Before(source.FirstBillingMonth) && valueOrZero(input.StartPricing).Mode == api.MonthPricingModeCustom:
+		return problem.Invalid("startPricing.amountMinor",
+			"Billing begins in "+source.FirstBillingMonth.Format(auditMonthLayout)+". Add a one-off charge for an earlier month.",
+			fmt.Sprintf("startDate %s is before the enrollment's firstBillingMonth %s", input.StartDate, source.FirstBillingMonth))
 	}
 	return nil
 }
 
-func (l *Ledger) auditEnrollment(action, summary string, enrollment store.Enrollment, changes ...audit.Change) {
-	l.addAuditEntry(audit.Entry{Action: action, Summary: summary, Changes: changes, StudentID: &enrollment.StudentID, GroupID: &enrollment.GroupID})
+func (l *Ledger) auditEnrollment(action, summary string, enrollment store.Enrollment, changes []audit.Change) {
+	l.AddAuditEntry(audit.Entry{Action: action, Summary: summary, Changes: changes, StudentID: &enrollment.StudentID, GroupID: &enrollment.GroupID})
 }
 
 func describeEndDate(enrollment store.Enrollment) *audit.Value {
@@ -161,4 +172,31 @@ func describeEndDate(enrollment store.Enrollment) *audit.Value {
 		return audit.Text("None")
 	}
 	return audit.Date(*enrollment.EndDate)
+}
+
+// describePricingChanges takes the zero value as before for a new enrollment.
+func describePricingChanges(before, after store.Enrollment) []audit.Change {
+	return audit.KeepChanged(
+		audit.Change{
+			Label:  "First month",
+			Before: describePricing(before.StartPricing, before.StartAmountMinor),
+			After:  describePricing(after.StartPricing, after.StartAmountMinor),
+		},
+		audit.Change{
+			Label:  "Last month",
+			Before: describePricing(before.EndPricing, before.EndAmountMinor),
+			After:  describePricing(after.EndPricing, after.EndAmountMinor),
+		},
+	)
+}
+
+func describePricing(mode string, customMinor int64) *audit.Value {
+	switch api.MonthPricingMode(mode) {
+	case api.MonthPricingModeCustom:
+		return audit.Amount(customMinor)
+	case api.MonthPricingModeFull:
+		return audit.Text("Full fee")
+	default:
+		return audit.Text("Prorated")
+	}
 }

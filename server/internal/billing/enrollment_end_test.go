@@ -1,6 +1,7 @@
 package billing_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -100,7 +101,7 @@ func TestTransferMovesThePaymentWithTheCharges(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	enrollmentID := f.enrollInNewGroup(9000, 10000, tuesdayAndThursday...)
-	f.pay(9000)
+	f.recordPayment(9000)
 	f.advanceTo("2027-03-16")
 
 	effect := f.postCorrection("enrollments", enrollmentID, "transfer",
@@ -139,7 +140,7 @@ func TestRefusedTransferLeavesTheEnrollmentOpen(t *testing.T) {
 	f := createFixture(t)
 	enrollmentID := f.enrollInNewGroup(9000, 10000)
 	archivedID := f.createGroup(12000, 0)
-	f.setGroupActive(archivedID, false)
+	f.archiveGroup(archivedID)
 
 	response := f.Admin.Post(buildPath("enrollments", enrollmentID, "transfer"), apitest.JSON{"groupId": archivedID, "startDate": "2027-03-16"})
 
@@ -188,4 +189,57 @@ func TestCorrectingTheEndDateKeepsTheAmountTypedOnJoining(t *testing.T) {
 	f.correctDates(enrollmentID, apitest.JSON{"startDate": "2027-03-20", "endDate": "2027-06-30"})
 
 	assert.Equal(t, amounts{"2027-03": 5000}, f.getCharged())
+}
+
+func TestLeavingChargesTheLowerOfTheProrationAndTheAmountTypedOnJoining(t *testing.T) {
+	t.Parallel()
+	// 4 of 9 lessons at 90 are 40.
+	for typedMinor, expected := range map[int64]int64{1000: 1000, 8000: 4000} {
+		t.Run(fmt.Sprint(typedMinor), func(t *testing.T) {
+			t.Parallel()
+			f := createFixture(t)
+			enrollmentID := f.enrollInNewGroup(9000, 10000, tuesdayAndThursday...)
+			f.correctDates(enrollmentID, apitest.JSON{"startDate": "2027-03-01", "startPricing": buildCustomPricing(typedMinor)})
+
+			f.postCorrection("enrollments", enrollmentID, "end", apitest.JSON{"endDate": "2027-03-15"})
+
+			assert.Equal(t, amounts{"2027-03": expected}, f.getCharged())
+		})
+	}
+}
+
+func TestRemovingTheEndDateDoesNotUndoAWriteOffOfATypedAmount(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	enrollmentID := f.enrollInNewGroup(9000, 10000)
+	f.correctDates(enrollmentID, apitest.JSON{"startDate": "2027-03-01", "startPricing": buildCustomPricing(8000), "endDate": "2027-03-15"})
+	f.postCorrection("charges", f.listCharges()[0].ID, "write-off", apitest.JSON{"reason": "Hardship"})
+
+	f.correctDates(enrollmentID, apitest.JSON{"startDate": "2027-03-01"})
+
+	assert.Zero(t, f.getBalance())
+}
+
+func TestTransferRefusesAnAmountForAMonthThatIsNotBilled(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	enrollmentID := f.enrollInNewGroup(9000, 10000)
+	f.correctDates(enrollmentID, apitest.JSON{"startDate": "2027-03-01", "firstBillingMonth": "2027-04"})
+
+	response := f.Admin.Post(buildPath("enrollments", enrollmentID, "transfer"),
+		apitest.JSON{"groupId": f.createGroup(12000, 0), "startDate": "2027-03-16", "startPricing": buildCustomPricing(3000)})
+
+	assert.Equal(t, "startPricing.amountMinor", response.RequireProblem(http.StatusUnprocessableEntity).Errors[0].Field)
+}
+
+func TestUnfreezingAfterATransferProratesBothGroups(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	enrollmentID := f.enrollInNewGroup(9000, 10000, tuesdayAndThursday...)
+	f.FreezeMonth(f.studentID, "2027-03")
+	f.postCorrection("enrollments", enrollmentID, "transfer", apitest.JSON{"groupId": f.createGroup(12000, 0, mondayAndWednesday...), "startDate": "2027-03-16"})
+
+	f.unfreezeMonth("2027-03")
+
+	assert.Equal(t, amounts{"2027-03": 4000 + 6000}, f.getCharged())
 }

@@ -19,8 +19,8 @@ type enrollmentWrite struct {
 	// previous holds the stored value of each update.
 	previous map[uuid.UUID]store.Enrollment
 	// predecessors maps an insert to the enrollment whose frozen months it takes over.
-	predecessors   map[uuid.UUID]uuid.UUID
-	keepsOverrides bool
+	predecessors map[uuid.UUID]uuid.UUID
+	isRestore    bool
 }
 
 func newEnrollmentWrite() *enrollmentWrite {
@@ -64,7 +64,7 @@ func (l *Ledger) writeEnrollments(ctx context.Context, write *enrollmentWrite) (
 	l.pending.rosterChanges = append(l.pending.rosterChanges, enrollments...)
 	return roster, l.syncCharges(ctx, chargeSync{
 		enrollments: enrollments, previous: write.previous, roster: roster,
-		adjustmentKind: api.ChargeAdjustmentKindEnrollmentChange, keepsOverrides: write.keepsOverrides,
+		adjustmentKind: api.ChargeAdjustmentKindEnrollmentChange, isRestore: write.isRestore,
 	})
 }
 

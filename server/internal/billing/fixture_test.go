@@ -4,14 +4,10 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"classtally/server/api"
-	"classtally/server/internal/access"
 	"classtally/server/internal/apitest"
-	"classtally/server/internal/billing"
-	"classtally/server/internal/database/store"
 )
 
 var (
@@ -68,7 +64,7 @@ func (f *fixture) advanceTo(date string) {
 	require.NoError(f.t, f.App.Services.Billing.PostDueCharges(f.t.Context()))
 }
 
-func (f *fixture) pay(amountMinor int64) api.PaymentRecord {
+func (f *fixture) recordPayment(amountMinor int64) api.PaymentRecord {
 	f.t.Helper()
 	return f.RecordPayment(f.studentID, amountMinor)
 }
@@ -156,67 +152,46 @@ func (f *fixture) getCollected(month string) amounts {
 		) totals`, month)
 }
 
-// changeLedger runs change as the student and group editors do: after Begin, and before Finish.
-// statement stands for the editor's own write.
-func (f *fixture) changeLedger(change func(ledger *billing.Ledger) error, statement string, arguments ...any) {
-	f.t.Helper()
-	ctx := f.t.Context()
-	row, err := f.DB.GetCourse(ctx, f.ID)
-	require.NoError(f.t, err)
-	course, err := access.NewCourse(row)
-	require.NoError(f.t, err)
-	require.NoError(f.t, pgx.BeginFunc(ctx, f.DB.Pool, func(transaction pgx.Tx) error {
-		ledger, err := billing.Begin(ctx, store.New(transaction), access.Member{ID: f.Admin.ID, Course: course}, f.Clock.Now())
-		if err != nil {
-			return err
-		}
-		if _, err := transaction.Exec(ctx, statement, arguments...); err != nil {
-			return err
-		}
-		if err := change(ledger); err != nil {
-			return err
-		}
-		return ledger.Finish(ctx)
-	}))
-}
-
+// changeGroup saves the group editor.
 func (f *fixture) changeGroup(groupID uuid.UUID, feeMinor int64, basisPointsOfA int, timing api.ChangeTiming) {
 	f.t.Helper()
-	f.changeLedger(func(ledger *billing.Ledger) error { return ledger.ApplyGroupChange(f.t.Context(), groupID, timing) }, `
-		WITH new_version AS (
-			INSERT INTO group_share_versions (id, course_id, group_id, created_at) VALUES ($3, $1, $2, $6)
-		), new_shares AS (
-			INSERT INTO group_shares (course_id, share_version_id, membership_id, share_basis_points)
-			SELECT $1, $3, key::uuid, value::int FROM jsonb_each_text($5)
-		)
-		UPDATE groups SET share_version_id = $3, monthly_fee_minor = $4 WHERE id = $2`,
-		f.ID, groupID, uuid.New(), feeMinor, f.buildShares(basisPointsOfA), f.Clock.Now())
+	path := "/groups/" + groupID.String()
+	group := apitest.Decode[api.GroupDetail](f.Admin.Get(path))
+	input := api.GroupInput{Name: group.Name, Slots: group.Slots, Version: &group.Version, MonthlyFeeMinor: feeMinor, AppliesFrom: &timing}
+	for teacherID, basisPoints := range f.buildShares(basisPointsOfA) {
+		input.Teachers = append(input.Teachers, api.GroupShare{MembershipID: teacherID, ShareBasisPoints: basisPoints})
+	}
+	f.Admin.Put(path, input).RequireSuccess()
 }
 
+// changeDiscount saves the student editor.
 func (f *fixture) changeDiscount(basisPoints int, timing api.ChangeTiming) {
 	f.t.Helper()
-	f.changeLedger(func(ledger *billing.Ledger) error {
-		return ledger.ApplyDiscountChange(f.t.Context(), f.studentID, timing)
-	},
-		`UPDATE students SET discount_basis_points = $2 WHERE id = $1`, f.studentID, basisPoints)
+	path := "/students/" + f.studentID.String()
+	student := apitest.Decode[api.StudentDetail](f.Admin.Get(path))
+	f.Admin.Put(path, api.StudentUpdateInput{
+		FullName: student.FullName, Version: student.Version, DiscountBasisPoints: &basisPoints, DiscountTiming: &timing,
+	}).RequireSuccess()
 }
 
-func (f *fixture) setStudentActive(isActive bool) {
+// changeCourse saves the course editor.
+func (f *fixture) changeCourse(currencyCode, timeZone string) {
 	f.t.Helper()
-	f.changeLedger(func(ledger *billing.Ledger) error {
-		if isActive {
-			return ledger.RestoreStudent(f.t.Context(), f.studentID)
-		}
-		return ledger.ArchiveStudent(f.t.Context(), f.studentID)
-	}, `UPDATE students SET active = $2 WHERE id = $1`, f.studentID, isActive)
+	course := apitest.Decode[api.CourseMembership](f.Admin.Get("/course")).Course
+	f.Admin.Put("/course", apitest.JSON{"name": course.Name, "version": course.Version, "currency": currencyCode, "timeZone": timeZone}).RequireSuccess()
 }
 
-func (f *fixture) setGroupActive(groupID uuid.UUID, isActive bool) {
+func (f *fixture) archiveStudent() {
 	f.t.Helper()
-	f.changeLedger(func(ledger *billing.Ledger) error {
-		if isActive {
-			return ledger.RestoreGroup(f.t.Context(), groupID)
-		}
-		return ledger.ArchiveGroup(f.t.Context(), groupID)
-	}, `UPDATE groups SET active = $2 WHERE id = $1`, groupID, isActive)
+	f.postCorrection("students", f.studentID, "archive", apitest.JSON{})
+}
+
+func (f *fixture) restoreStudent() {
+	f.t.Helper()
+	f.postCorrection("students", f.studentID, "restore", apitest.JSON{})
+}
+
+func (f *fixture) archiveGroup(groupID uuid.UUID) {
+	f.t.Helper()
+	f.Admin.Post(buildPath("groups", groupID, "archive"), nil).RequireSuccess()
 }

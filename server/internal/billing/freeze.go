@@ -89,7 +89,7 @@ func (l *Ledger) applyFreezeChange(ctx context.Context, changed []store.Enrollme
 		groupNames[index] = roster.groups[enrollment.GroupID].Name
 	}
 	entry.Changes = []audit.Change{{Label: "Groups", After: audit.Text(strings.Join(groupNames, ", "))}}
-	l.addAuditEntry(entry)
+	l.AddAuditEntry(entry)
 	l.pending.rosterChanges = append(l.pending.rosterChanges, changed...)
 	return l.syncCharges(ctx, chargeSync{enrollments: changed, roster: roster, firstMonth: month, adjustmentKind: kind})
 }

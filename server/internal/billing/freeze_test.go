@@ -40,7 +40,7 @@ func TestCarriedDebtCreditsItsOriginalTeachers(t *testing.T) {
 	f, groupID := createCarriedDebt(t)
 	f.changeGroup(groupID, 9000, 0, api.ChangeTimingThisMonth)
 
-	f.pay(9000)
+	f.recordPayment(9000)
 
 	assert.Equal(t, amounts{"A": 9000}, f.getCollected("2027-04"))
 }
@@ -60,7 +60,7 @@ func TestDebtStaysCarriedUntilItIsPaid(t *testing.T) {
 	f, _ := createCarriedDebt(t)
 	f.advanceTo("2027-05-01")
 
-	f.pay(8000)
+	f.recordPayment(8000)
 
 	assert.Equal(t, amounts{"2027-03": 1000}, f.getCarried())
 }
@@ -69,7 +69,7 @@ func TestVoidCarriesThePaidDebtAgain(t *testing.T) {
 	t.Parallel()
 	f, _ := createCarriedDebt(t)
 
-	f.VoidPayment(f.pay(9000).ID)
+	f.VoidPayment(f.recordPayment(9000).ID)
 
 	assert.Equal(t, amounts{"2027-03": 9000}, f.getCarried())
 }
@@ -101,7 +101,7 @@ func TestFreezingAPaidMonthTurnsThePaymentIntoCredit(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 10000)
-	f.pay(9000)
+	f.recordPayment(9000)
 
 	effect := f.FreezeMonth(f.studentID, "2027-03")
 

@@ -61,7 +61,7 @@ func TestJobAllocatesCreditToTheNewCharge(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 10000)
-	f.pay(12000)
+	f.recordPayment(12000)
 
 	f.advanceTo("2027-04-01")
 
@@ -81,7 +81,7 @@ func TestPaymentBeforeTheJobSeesTheNewMonth(t *testing.T) {
 func TestJoinOnAReplicaWithASlowClockGetsThePostedMonth(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	f.pay(100)
+	f.recordPayment(100)
 	f.advanceTo("2027-04-01")
 	f.SetTime("2027-03-31T23:59:59Z")
 

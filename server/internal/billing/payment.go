@@ -102,7 +102,7 @@ func (l *Ledger) insertPayment(ctx context.Context, input api.PaymentInput, requ
 		}
 		changes = append(changes, splitChanges...)
 	}
-	l.addAuditEntry(audit.Entry{Action: "payment.record", Summary: "Took a payment, " + describePayment(payment), Changes: changes, StudentID: &payment.StudentID})
+	l.AddAuditEntry(audit.Entry{Action: "payment.record", Summary: "Took a payment, " + describePayment(payment), Changes: changes, StudentID: &payment.StudentID})
 	return payment, nil
 }
 

@@ -65,7 +65,7 @@ func (l *Ledger) voidPayment(ctx context.Context, payment store.Payment, reason 
 		return err
 	}
 	l.pending.totals.addPayment(payment, voidedSign)
-	l.addAuditEntry(audit.Entry{
+	l.AddAuditEntry(audit.Entry{
 		Action: "payment.void", Summary: "Voided " + describePayment(payment), Reason: reason, StudentID: &payment.StudentID,
 		Changes: []audit.Change{{Label: "Amount", Before: audit.Amount(payment.AmountMinor)}},
 	})
@@ -98,6 +98,6 @@ func (l *Ledger) replaceSplit(ctx context.Context, payment store.Payment, inputs
 		return err
 	}
 	l.markUnsettled(payment.StudentID)
-	l.addAuditEntry(audit.Entry{Action: "payment.editSplit", Summary: "Edited the split of " + describePayment(payment), Changes: changes, StudentID: &payment.StudentID})
+	l.AddAuditEntry(audit.Entry{Action: "payment.editSplit", Summary: "Edited the split of " + describePayment(payment), Changes: changes, StudentID: &payment.StudentID})
 	return l.queries.MarkPaymentSplitManual(ctx, store.MarkPaymentSplitManualParams{CourseID: l.course.ID, ID: payment.ID})
 }

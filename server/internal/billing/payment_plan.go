@@ -66,7 +66,7 @@ func (s *Service) PreviewPayment(ctx context.Context, input api.PaymentPreviewIn
 			return api.PaymentPreview{}, err
 		}
 		amountDueMinor := max(student.BalanceMinor, 0)
-		amountMinor := valueOr(input.AmountMinor, amountDueMinor)
+		amountMinor := valueOr(input.AmountMinor, min(amountDueMinor, money.MaxAmountMinor))
 		plan, err := ledger.planPayment(ctx, student.ID, amountMinor, input.FirstChargeID)
 		if err != nil {
 			return api.PaymentPreview{}, err

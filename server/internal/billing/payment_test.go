@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
+	"classtally/server/internal/money"
 )
 
 func TestPreviewProposesTheAmountDueAndItsSplit(t *testing.T) {
@@ -111,7 +112,7 @@ func TestPaymentWithAStalePreviewIsAConflict(t *testing.T) {
 	f := createFixture(t)
 	input := f.buildPayment(9000)
 	input.LedgerVersion = new(f.previewPayment(nil).LedgerVersion)
-	f.pay(100)
+	f.recordPayment(100)
 
 	assert.Equal(t, "ledger_changed", f.Admin.Post("/payments", input).RequireProblem(http.StatusConflict).Code)
 }
@@ -132,9 +133,9 @@ func TestReceiptNumbersRunPerCourseAndSurviveAVoid(t *testing.T) {
 	f := createFixture(t)
 	otherCourse := f.CreateCourse(api.CourseInput{})
 	otherCourse.RecordPayment(otherCourse.CreateStudent("Other Student"), 100)
-	f.VoidPayment(f.pay(100).ID)
+	f.VoidPayment(f.recordPayment(100).ID)
 
-	assert.Equal(t, int64(2), f.pay(100).ReceiptNumber)
+	assert.Equal(t, int64(2), f.recordPayment(100).ReceiptNumber)
 }
 
 func TestVoidLeavesTheAllocationsOfOtherPayments(t *testing.T) {
@@ -142,10 +143,10 @@ func TestVoidLeavesTheAllocationsOfOtherPayments(t *testing.T) {
 	f := createFixture(t)
 	groupID := f.createGroup(9000, 10000)
 	f.Enroll(f.studentID, groupID, "2027-03-01")
-	marchPayment := f.pay(9000)
+	marchPayment := f.recordPayment(9000)
 	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
 	f.advanceTo("2027-04-01")
-	f.pay(9000)
+	f.recordPayment(9000)
 
 	f.VoidPayment(marchPayment.ID)
 
@@ -158,8 +159,8 @@ func TestVoidLetsOtherCreditSettleTheCharge(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 10000)
-	firstPayment := f.pay(9000)
-	f.pay(5000)
+	firstPayment := f.recordPayment(9000)
+	f.recordPayment(5000)
 
 	f.VoidPayment(firstPayment.ID)
 
@@ -170,16 +171,27 @@ func TestVoidNeedsAReason(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 
-	f.Admin.Post(buildPath("payments", f.pay(100).ID, "void"), apitest.JSON{}).RequireProblem(http.StatusUnprocessableEntity)
+	f.Admin.Post(buildPath("payments", f.recordPayment(100).ID, "void"), apitest.JSON{}).RequireProblem(http.StatusUnprocessableEntity)
 }
 
 func TestPaymentIsVoidedOnlyOnce(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	payment := f.pay(100)
+	payment := f.recordPayment(100)
 	f.VoidPayment(payment.ID)
 
 	response := f.Admin.Post(buildPath("payments", payment.ID, "void"), apitest.JSON{"reason": "Again"})
 
 	assert.Equal(t, "already_voided", response.RequireProblem(http.StatusConflict).Code)
+}
+
+func TestPreviewProposesNoMoreThanOnePaymentMayHold(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.enrollInNewGroup(money.MaxAmountMinor, 7000)
+	f.advanceTo("2027-04-01")
+
+	actual := f.previewPayment(nil)
+
+	assert.Equal(t, int64(money.MaxAmountMinor), actual.AmountMinor)
 }

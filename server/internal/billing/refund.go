@@ -155,7 +155,7 @@ func (l *Ledger) refundCredit(ctx context.Context, input api.RefundInput, reques
 		return result, err
 	}
 	l.pending.totals.addRefund(refund, recordedSign)
-	l.addAuditEntry(audit.Entry{
+	l.AddAuditEntry(audit.Entry{
 		Action: "refund.record", Summary: "Gave a refund", StudentID: &refund.StudentID,
 		Changes: describeMoneyRecord(amountMinor, refund.Method, refundedOn),
 	})
@@ -192,7 +192,7 @@ func (l *Ledger) voidRefund(ctx context.Context, refund store.Refund, reason str
 	l.subtractSplitEntries(entries)
 	l.pending.totals.addRefund(refund, voidedSign)
 	l.markUnsettled(refund.StudentID)
-	l.addAuditEntry(audit.Entry{
+	l.AddAuditEntry(audit.Entry{
 		Action: "refund.void", Summary: "Voided a refund", Reason: reason, StudentID: &refund.StudentID,
 		Changes: []audit.Change{{Label: "Amount", Before: audit.Amount(refund.AmountMinor)}},
 	})

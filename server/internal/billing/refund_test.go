@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
@@ -15,7 +16,7 @@ func createOverpayment(t *testing.T) (*fixture, api.PaymentRecord) {
 	t.Helper()
 	f := createFixture(t)
 	f.postCorrection("enrollments", f.enrollInNewGroup(8000, 7000), "end", apitest.JSON{"endDate": "2027-03-31"})
-	payment := f.pay(11000)
+	payment := f.recordPayment(11000)
 	f.advanceTo("2027-04-05")
 	return f, payment
 }
@@ -78,7 +79,7 @@ func TestRefundAdjustsAPaidChargeInTheSameStep(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 10000)
-	f.pay(9000)
+	f.recordPayment(9000)
 	input := f.buildRefund(4000)
 	input.Adjustment = &api.RefundAdjustmentInput{ChargeID: f.listCharges()[0].ID, AmountMinor: 5000, Reason: new("Missed lessons")}
 
@@ -92,7 +93,7 @@ func TestRefusedRefundKeepsTheChargeUnadjusted(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 10000)
-	f.pay(9000)
+	f.recordPayment(9000)
 	input := f.buildRefund(9000)
 	input.Adjustment = &api.RefundAdjustmentInput{ChargeID: f.listCharges()[0].ID, AmountMinor: 5000, Reason: new("Missed lessons")}
 
@@ -156,4 +157,92 @@ func TestPaymentIsVoidedOnlyAfterItsRefund(t *testing.T) {
 	f.postCorrection("refunds", refund.ID, "void", apitest.JSON{"reason": "Wrong student"})
 
 	assert.Equal(t, int64(8000), f.VoidPayment(payment.ID).BalanceAfterMinor)
+}
+
+// createCreditOfAFormerTeacher leaves the student with 90 of credit that went to A, and with B as
+// the group's teacher from April.
+func createCreditOfAFormerTeacher(t *testing.T) *fixture {
+	t.Helper()
+	f := createFixture(t)
+	groupID := f.createGroup(9000, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+	f.recordPayment(18000)
+	f.FreezeMonth(f.studentID, "2027-04")
+	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
+	return f
+}
+
+func TestRefundIsTakenFromTheTeacherWhoHeldTheCredit(t *testing.T) {
+	t.Parallel()
+	f := createCreditOfAFormerTeacher(t)
+
+	refund := f.RecordRefund(f.studentID, 3000)
+
+	actual := apitest.Decode[api.RefundDetail](f.Admin.Get("/refunds/" + refund.ID.String())).Splits
+	require.Len(t, actual, 1)
+	assert.Equal(t, f.teacherA, actual[0].Teacher.ID)
+	assert.Equal(t, int64(-3000), actual[0].AmountMinor)
+}
+
+func TestBackdatedRefundMovesOnlyItsOwnAmountInAnEarlierMonth(t *testing.T) {
+	t.Parallel()
+	f := createCreditOfAFormerTeacher(t)
+	f.advanceTo("2027-04-05")
+	input := f.buildRefund(3000)
+	input.RefundedOn = new(apitest.ParseDate("2027-03-20"))
+
+	f.Admin.Post("/refunds", input).RequireSuccess()
+
+	assert.Equal(t, amounts{"A": 15000}, f.getCollected("2027-03"))
+}
+
+func TestBackdatedRefundWithAnAdjustmentMovesTheReleasedMoneyToday(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.postCorrection("enrollments", f.enrollInNewGroup(9000, 10000), "end", apitest.JSON{"endDate": "2027-03-31"})
+	f.recordPayment(9000)
+	input := f.buildRefund(4000)
+	input.RefundedOn = new(apitest.ParseDate("2027-03-20"))
+	input.Adjustment = &api.RefundAdjustmentInput{ChargeID: f.listCharges()[0].ID, AmountMinor: 0, Reason: new("Never attended")}
+	f.advanceTo("2027-04-05")
+	f.Enroll(f.studentID, f.createGroup(5000, 0), "2027-04-01")
+
+	f.Admin.Post("/refunds", input).RequireSuccess()
+
+	assert.Equal(t, amounts{"A": 5000}, f.getCollected("2027-03"))
+	assert.Equal(t, amounts{"A": -5000, "B": 5000}, f.getCollected("2027-04"))
+}
+
+func TestVoidingTheFirstOfTwoRefundsKeepsTheProportionsOfAManualSplit(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	input := f.buildPayment(9000)
+	input.Splits = new(f.buildSplit(6000, 3000))
+	f.Admin.Post("/payments", input).RequireSuccess()
+	first := f.RecordRefund(f.studentID, 3000)
+	f.RecordRefund(f.studentID, 6000)
+
+	f.postCorrection("refunds", first.ID, "void", apitest.JSON{"reason": "Never handed over"})
+
+	assert.Equal(t, amounts{"A": 2000, "B": 1000}, f.getCollected("2027-03"))
+}
+
+func TestRefundClientIDWithAnotherBodyIsAConflict(t *testing.T) {
+	t.Parallel()
+	f, _ := createOverpayment(t)
+	input := f.buildRefund(1000)
+	f.Admin.Post("/refunds", input).RequireSuccess()
+	input.AmountMinor = new(int64(2000))
+
+	assert.Equal(t, "client_id_reused", f.Admin.Post("/refunds", input).RequireProblem(http.StatusConflict).Code)
+}
+
+func TestRepeatedRefundSucceedsDespiteItsStaleVersion(t *testing.T) {
+	t.Parallel()
+	f, _ := createOverpayment(t)
+	input := f.buildRefund(1000)
+	input.LedgerVersion = new(f.previewPayment(nil).LedgerVersion)
+	f.Admin.Post("/refunds", input).RequireSuccess()
+
+	f.Admin.Post("/refunds", input).RequireSuccess()
 }

@@ -54,19 +54,25 @@ func (l *Ledger) updateStaleSplits(ctx context.Context) error {
 		return err
 	}
 
-	differences := make([]splitEntries, len(payments))
+	var events []splitEntries
 	for index, payment := range payments {
 		current, target := currentSplits[payment.ID], defaultSplits[index]
 		if payment.IsSplitManual {
 			target = current.Scale(payment.AmountMinor - payment.RefundedMinor)
 		}
-		entries := splitEntries{paymentID: payment.ID, kind: entryKindReallocation, date: l.today, amounts: target.Subtract(current)}
+		difference := target.Subtract(current)
+		// A refund's entries only take its amount back. Money that moves between teachers at the
+		// same time is a reallocation, which is never backdated and outlives a void of the refund.
 		if refund := l.pending.staleSplits[payment.ID]; refund != nil {
-			entries.kind, entries.refundID, entries.date = entryKindRefund, refund.ID, refund.RefundedOn
+			reduction := current.ComputeReduction(target)
+			events = append(events, splitEntries{
+				paymentID: payment.ID, kind: entryKindRefund, refundID: refund.ID, date: refund.RefundedOn, amounts: reduction,
+			})
+			difference = difference.Subtract(reduction)
 		}
-		differences[index] = entries
+		events = append(events, splitEntries{paymentID: payment.ID, kind: entryKindReallocation, date: l.today, amounts: difference})
 	}
-	return l.insertSplitEntries(ctx, differences...)
+	return l.insertSplitEntries(ctx, events...)
 }
 
 // loadCurrentSplits returns the sum of each payment's active entries.

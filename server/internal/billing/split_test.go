@@ -8,6 +8,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
+	"classtally/server/internal/money"
 )
 
 func TestOddMinorUnitGoesToTheEarlierMembership(t *testing.T) {
@@ -15,7 +16,7 @@ func TestOddMinorUnitGoesToTheEarlierMembership(t *testing.T) {
 	f := createFixture(t)
 	f.enrollInNewGroup(10001, 5000)
 
-	f.pay(10001)
+	f.recordPayment(10001)
 
 	assert.Equal(t, amounts{"A": 5001, "B": 5000}, f.getCollected("2027-03"))
 }
@@ -29,7 +30,7 @@ func TestPaymentCreditsTheTeachersOfTheOldestChargeFirst(t *testing.T) {
 	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
 	f.advanceTo("2027-05-10")
 
-	f.pay(10000)
+	f.recordPayment(10000)
 
 	assert.Equal(t, amounts{"A": 9000, "B": 1000}, f.getCollected("2027-05"))
 }
@@ -38,7 +39,7 @@ func TestPrepaymentMakesNoEntryWhenTheSharesStay(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(9000, 7000)
-	f.pay(27000)
+	f.recordPayment(27000)
 
 	f.advanceTo("2027-04-01")
 
@@ -51,7 +52,7 @@ func TestPrepaymentFollowsTheChargeToANewTeacher(t *testing.T) {
 	f := createFixture(t)
 	groupID := f.createGroup(9000, 10000)
 	f.Enroll(f.studentID, groupID, "2027-03-01")
-	f.pay(18000)
+	f.recordPayment(18000)
 	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
 
 	f.advanceTo("2027-04-01")
@@ -65,7 +66,7 @@ func TestCreditIsWeightedByTheFeesOfCurrentGroups(t *testing.T) {
 	f := createFixture(t)
 	f.enrollInNewGroup(10000, 10000)
 	f.enrollInNewGroup(5000, 0)
-	f.pay(15000)
+	f.recordPayment(15000)
 	input := f.buildPayment(15000)
 	input.PaidOn = new(apitest.ParseDate("2027-02-28"))
 
@@ -81,7 +82,7 @@ func TestCreditFollowsTheLastGroupAfterLeaving(t *testing.T) {
 	f.postCorrection("enrollments", f.enrollInNewGroup(0, 0), "end", apitest.JSON{"endDate": "2027-03-20"})
 	f.advanceTo("2027-04-01")
 
-	f.pay(5000)
+	f.recordPayment(5000)
 
 	assert.Equal(t, amounts{"B": 5000}, f.getCollected("2027-04"))
 }
@@ -90,7 +91,7 @@ func TestCreditWithoutAnyGroupGoesToTheCourse(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 
-	f.pay(5000)
+	f.recordPayment(5000)
 
 	assert.Equal(t, amounts{"course": 5000}, f.getCollected("2027-03"))
 }
@@ -179,7 +180,7 @@ func TestSplitEditSupersedesEntriesOfEveryMonth(t *testing.T) {
 	f := createFixture(t)
 	groupID := f.createGroup(9000, 10000)
 	f.Enroll(f.studentID, groupID, "2027-03-01")
-	payment := f.pay(18000)
+	payment := f.recordPayment(18000)
 	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
 	f.advanceTo("2027-04-05")
 
@@ -192,10 +193,22 @@ func TestSplitEditSupersedesEntriesOfEveryMonth(t *testing.T) {
 func TestSplitOfARefundedPaymentCannotBeEdited(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	payment := f.pay(9000)
+	payment := f.recordPayment(9000)
 	f.RecordRefund(f.studentID, 1000)
 
 	response := f.Admin.Put(buildPath("payments", payment.ID, "split"), api.PaymentSplitInput{Splits: f.buildSplit(9000, 0)})
 
 	assert.Equal(t, "payment_has_refund", response.RequireProblem(http.StatusConflict).Code)
+}
+
+func TestLargestAmountsSplitWithoutOverflow(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.enrollInNewGroup(money.MaxAmountMinor, 7000)
+	f.recordPayment(1)
+	f.recordPayment(money.MaxAmountMinor)
+
+	f.recordPayment(money.MaxAmountMinor)
+
+	assert.Equal(t, amounts{"A": 1_400_000_000_001, "B": 600_000_000_000}, f.getCollected("2027-03"))
 }

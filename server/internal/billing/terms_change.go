@@ -10,9 +10,28 @@ import (
 	"classtally/server/internal/database/store"
 )
 
-// ApplyGroupChange follows the save of a group's fee or shares. For this month, it gives the
-// month's charges the group's current values, keeping their proration and any typed amount.
-func (l *Ledger) ApplyGroupChange(ctx context.Context, groupID uuid.UUID, timing api.ChangeTiming) error {
+// GroupChange says what a save of a group changed, and from when.
+type GroupChange struct {
+	IsFeeChanged     bool
+	AreSharesChanged bool
+	Timing           api.ChangeTiming
+}
+
+// GetFirstMonth returns the first month whose charges a change made today applies to.
+func GetFirstMonth(timing api.ChangeTiming, today calendar.Date) calendar.Month {
+	if timing == api.ChangeTimingNextMonth {
+		return today.Month().AddMonths(1)
+	}
+	return today.Month()
+}
+
+// ApplyGroupChange follows the save of a group's fee or shares. It gives the changed values to the
+// charges from the chosen month on, keeping their proration and any typed amount. Next month has
+// charges only after a change of time zone, or when another replica's clock is ahead.
+//
+// A value that did not change is left alone, because the group may hold one that was saved for
+// next month.
+func (l *Ledger) ApplyGroupChange(ctx context.Context, groupID uuid.UUID, change GroupChange) error {
 	group, err := getGroup(ctx, l.queries, l.course.ID, groupID)
 	if err != nil {
 		return err
@@ -25,16 +44,20 @@ func (l *Ledger) ApplyGroupChange(ctx context.Context, groupID uuid.UUID, timing
 	for _, enrollment := range enrollments {
 		l.markUnsettled(enrollment.StudentID)
 	}
-	if timing != api.ChangeTimingThisMonth {
-		return nil
-	}
 
-	charges, err := l.queries.ListMonthlyChargesOfGroup(ctx, store.ListMonthlyChargesOfGroupParams{CourseID: l.course.ID, GroupID: groupID, Month: l.postedMonth})
+	charges, err := l.queries.ListMonthlyChargesOfGroup(ctx, store.ListMonthlyChargesOfGroupParams{
+		CourseID: l.course.ID, GroupID: groupID, Month: GetFirstMonth(change.Timing, l.today),
+	})
 	if err != nil {
 		return err
 	}
 	return l.editCharges(ctx, charges, api.ChargeAdjustmentKindFeeChange, func(charge *store.Charge) {
-		charge.FeeMinor, charge.ShareVersionID = group.MonthlyFeeMinor, &group.ShareVersionID
+		if change.IsFeeChanged {
+			charge.FeeMinor = group.MonthlyFeeMinor
+		}
+		if change.AreSharesChanged {
+			charge.ShareVersionID = &group.ShareVersionID
+		}
 	})
 }
 
@@ -45,10 +68,9 @@ func (l *Ledger) ApplyDiscountChange(ctx context.Context, studentID uuid.UUID, t
 		return err
 	}
 	l.markUnsettled(studentID)
-	if timing != api.ChangeTimingThisMonth {
-		return nil
-	}
-	charges, err := l.queries.ListMonthlyChargesOfStudent(ctx, store.ListMonthlyChargesOfStudentParams{CourseID: l.course.ID, StudentID: studentID, Month: l.postedMonth})
+	charges, err := l.queries.ListMonthlyChargesOfStudent(ctx, store.ListMonthlyChargesOfStudentParams{
+		CourseID: l.course.ID, StudentID: studentID, Month: GetFirstMonth(timing, l.today),
+	})
 	if err != nil {
 		return err
 	}
@@ -66,13 +88,13 @@ func (l *Ledger) editCharges(ctx context.Context, charges []store.Charge, kind a
 	return l.updateCharges(ctx, edits, kind, "")
 }
 
-// GetGroupChargeStatus describes the charges that ApplyGroupChange recomputes in month.
+// GetGroupChargeStatus describes the charges that ApplyGroupChange recomputes from month on.
 func GetGroupChargeStatus(ctx context.Context, queries *store.Queries, courseID, groupID uuid.UUID, month calendar.Month) (api.MonthChargeStatus, error) {
 	charges, err := queries.ListMonthlyChargesOfGroup(ctx, store.ListMonthlyChargesOfGroupParams{CourseID: courseID, GroupID: groupID, Month: month})
 	return summarizeCharges(charges), err
 }
 
-// GetStudentChargeStatus describes the charges that ApplyDiscountChange recomputes in month.
+// GetStudentChargeStatus describes the charges that ApplyDiscountChange recomputes from month on.
 func GetStudentChargeStatus(ctx context.Context, queries *store.Queries, courseID, studentID uuid.UUID, month calendar.Month) (api.MonthChargeStatus, error) {
 	charges, err := queries.ListMonthlyChargesOfStudent(ctx, store.ListMonthlyChargesOfStudentParams{CourseID: courseID, StudentID: studentID, Month: month})
 	return summarizeCharges(charges), err

@@ -3,6 +3,7 @@ package billing_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -64,7 +65,7 @@ func TestSharesChangeForThisMonthMovesWhatWasPaid(t *testing.T) {
 	f := createFixture(t)
 	groupID := f.createGroup(9000, 10000)
 	f.Enroll(f.studentID, groupID, "2027-03-01")
-	f.pay(9000)
+	f.recordPayment(9000)
 
 	f.changeGroup(groupID, 9000, 7000, api.ChangeTimingThisMonth)
 
@@ -87,7 +88,7 @@ func TestDiscountChangeForThisMonthTurnsTheExcessIntoCredit(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.enrollInNewGroup(6410, 10000)
-	f.pay(6410)
+	f.recordPayment(6410)
 
 	f.changeDiscount(1500, api.ChangeTimingThisMonth)
 
@@ -101,10 +102,74 @@ func TestChargeStatusReportsPayments(t *testing.T) {
 	groupID := f.createGroup(9000, 10000)
 	f.Enroll(f.studentID, groupID, "2027-03-01")
 	f.Enroll(f.CreateStudent("Other Student"), groupID, "2027-03-01")
-	f.pay(100)
+	f.recordPayment(100)
 
 	actual, err := billing.GetGroupChargeStatus(t.Context(), f.DB.Queries, f.ID, groupID, apitest.ParseMonth("2027-03"))
 
 	require.NoError(t, err)
 	assert.Equal(t, api.MonthChargeStatus{ChargeCount: 2, HasPayments: true}, actual)
+}
+
+func TestSharesChangeForThisMonthLeavesNextMonthsFeeOut(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	groupID := f.createGroup(9000, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+	f.changeGroup(groupID, 12000, 10000, api.ChangeTimingNextMonth)
+
+	f.changeGroup(groupID, 12000, 7000, api.ChangeTimingThisMonth)
+
+	assert.Equal(t, amounts{"2027-03": 9000}, f.getCharged())
+}
+
+func TestFeeChangeForThisMonthLeavesNextMonthsSharesOut(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	groupID := f.createGroup(9000, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+	f.recordPayment(9000)
+	f.changeGroup(groupID, 9000, 0, api.ChangeTimingNextMonth)
+
+	f.changeGroup(groupID, 12000, 0, api.ChangeTimingThisMonth)
+
+	assert.Equal(t, amounts{"A": 9000}, f.getCollected("2027-03"))
+}
+
+// createEarlyCharge posts April's charge of 90, and then moves the course to a time zone in which
+// it is still 31 March.
+func createEarlyCharge(t *testing.T) (f *fixture, groupID uuid.UUID) {
+	t.Helper()
+	f = createFixture(t)
+	groupID = f.createGroup(9000, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+	f.advanceTo("2027-04-01")
+	f.changeCourse("USD", "Pacific/Honolulu")
+	return f, groupID
+}
+
+func TestFeeChangeForNextMonthReachesAChargeThatWasPostedEarly(t *testing.T) {
+	t.Parallel()
+	f, groupID := createEarlyCharge(t)
+
+	f.changeGroup(groupID, 12000, 10000, api.ChangeTimingNextMonth)
+
+	assert.Equal(t, amounts{"2027-03": 9000, "2027-04": 12000}, f.getCharged())
+}
+
+func TestDiscountChangeForThisMonthStartsInTheMonthOfTheCoursesDate(t *testing.T) {
+	t.Parallel()
+	f, _ := createEarlyCharge(t)
+
+	f.changeDiscount(1000, api.ChangeTimingThisMonth)
+
+	assert.Equal(t, amounts{"2027-03": 8100, "2027-04": 8100}, f.getCharged())
+}
+
+func TestMonthThatBeginsTwiceIsChargedOnce(t *testing.T) {
+	t.Parallel()
+	f, _ := createEarlyCharge(t)
+
+	f.advanceTo("2027-04-02")
+
+	assert.Equal(t, amounts{"2027-03": 9000, "2027-04": 9000}, f.getCharged())
 }

@@ -45,6 +45,9 @@ func (s *Service) UpdateCourse(ctx context.Context, input api.UpdateCourseJSONRe
 			return problem.Invalid("currency", "The currency can't change once the course has charges or payments",
 				"currency "+before.Currency+" is fixed")
 		}
+		if err := ledger.ApplyCurrencyChange(ctx, before.Currency, input.Currency); err != nil {
+			return err
+		}
 		after, err := queries.UpdateCourse(ctx, store.UpdateCourseParams{
 			ID: before.ID, Name: strings.TrimSpace(input.Name), Currency: input.Currency, TimeZone: input.TimeZone,
 		})

@@ -147,17 +147,18 @@ func (e editor) updateGroup(ctx context.Context, groupID uuid.UUID, input api.Gr
 	if err := e.replaceSlots(ctx, groupID, result.after); err != nil || len(changes) == 0 {
 		return result, err
 	}
-	result.billingChange, err = e.applyBillingChange(ctx, groupID, input, changes)
+	result.billingChange, err = e.applyBillingChange(ctx, groupID, input, changes, billing.GroupChange{
+		IsFeeChanged: input.MonthlyFeeMinor != stored.MonthlyFeeMinor, AreSharesChanged: shareVersionID != stored.ShareVersionID,
+	})
 	return result, err
 }
 
 // applyBillingChange applies and audits a saved change of fee or shares. It returns nil when this
 // month has no charges, and the timing therefore makes no difference.
 func (e editor) applyBillingChange(
-	ctx context.Context, groupID uuid.UUID, input api.GroupInput, changes []audit.Change,
+	ctx context.Context, groupID uuid.UUID, input api.GroupInput, changes []audit.Change, groupChange billing.GroupChange,
 ) (change *api.GroupBillingChange, err error) {
-	month := e.today.Month()
-	status, err := billing.GetGroupChargeStatus(ctx, e.queries, e.courseID, groupID, month)
+	status, err := billing.GetGroupChargeStatus(ctx, e.queries, e.courseID, groupID, e.today.Month())
 	if err != nil {
 		return nil, err
 	}
@@ -167,17 +168,15 @@ func (e editor) applyBillingChange(
 	} else if status.HasPayments {
 		timing = api.ChangeTimingNextMonth
 	}
-	if err := e.ledger.ApplyGroupChange(ctx, groupID, timing); err != nil {
+	groupChange.Timing = timing
+	if err := e.ledger.ApplyGroupChange(ctx, groupID, groupChange); err != nil {
 		return nil, err
 	}
 
 	if status.ChargeCount > 0 {
 		change = &api.GroupBillingChange{AppliesFrom: timing, ChargeCount: status.ChargeCount, HasPayments: status.HasPayments}
 	}
-	if timing == api.ChangeTimingNextMonth {
-		month = month.AddMonths(1)
-	}
-	changes = append(changes, audit.Change{Label: "Applies from", After: audit.Month(month)})
+	changes = append(changes, audit.Change{Label: "Applies from", After: audit.Month(billing.GetFirstMonth(timing, e.today))})
 	return change, e.recordAudit(ctx, groupID, "group.update", "Changed the billing of "+input.Name, changes...)
 }
 

@@ -43,30 +43,18 @@ func GetSymbol(currencyCode string) string {
 
 // Format returns an amount for people to read, such as ₼1,200.50.
 func Format(amountMinor int64, currencyCode string) string {
+	amount, err := currency.NewAmountFromInt64(amountMinor, currencyCode)
+	if err != nil {
+		// The library drops currencies that ISO withdraws, and a course may still hold one.
+		return strconv.FormatInt(amountMinor, 10) + " minor units of " + currencyCode
+	}
 	formatter := currency.NewFormatter(englishLocale)
 	formatter.SymbolMap[currencyCode] = GetSymbol(currencyCode)
-	return formatWith(formatter, amountMinor, currencyCode)
-}
-
-// FormatDecimal returns an amount without symbol or grouping, such as 1200.50.
-func FormatDecimal(amountMinor int64, currencyCode string) string {
-	formatter := currency.NewFormatter(englishLocale)
-	formatter.CurrencyDisplay = currency.DisplayNone
-	formatter.NoGrouping = true
-	return formatWith(formatter, amountMinor, currencyCode)
+	return formatter.Format(amount)
 }
 
 // FormatPercent returns basisPoints, which must not be negative, as a percentage such as 12.5%.
 func FormatPercent(basisPoints int) string {
 	decimal := fmt.Sprintf("%d.%02d", basisPoints/100, basisPoints%100)
 	return strings.TrimSuffix(strings.TrimRight(decimal, "0"), ".") + "%"
-}
-
-func formatWith(formatter *currency.Formatter, amountMinor int64, currencyCode string) string {
-	amount, err := currency.NewAmountFromInt64(amountMinor, currencyCode)
-	if err != nil {
-		// The library drops currencies that ISO withdraws, and a course may still hold one.
-		return strconv.FormatInt(amountMinor, 10) + " minor units of " + currencyCode
-	}
-	return formatter.Format(amount)
 }

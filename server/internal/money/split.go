@@ -112,6 +112,20 @@ func (s Split) Subtract(other Split) Split {
 	return difference
 }
 
+// ComputeReduction returns negative entries that lower the total of s to that of target. They are
+// in proportion to how far each entry of s exceeds target.
+func (s Split) ComputeReduction(target Split) Split {
+	excess := Split{}
+	var reductionMinor int64
+	for key, amountMinor := range s.Subtract(target) {
+		reductionMinor += amountMinor
+		if amountMinor > 0 {
+			excess[key] = amountMinor
+		}
+	}
+	return Split{}.Subtract(excess.Scale(reductionMinor))
+}
+
 // SumByRecipient returns the lines of s, without groups.
 func (s Split) SumByRecipient() map[Recipient]int64 {
 	lines := map[Recipient]int64{}

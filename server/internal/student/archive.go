@@ -54,9 +54,7 @@ func (e *studentEdit) changeActive(ctx context.Context, isActive bool) error {
 	if err := e.queries.SetStudentActive(ctx, store.SetStudentActiveParams{CourseID: e.admin.Course.ID, ID: e.student.ID, Active: isActive}); err != nil {
 		return err
 	}
-	if err := e.recordAudit(ctx, action, summary, change); err != nil {
-		return err
-	}
+	e.addAuditEntry(action, summary, change)
 	if err := changeEnrollments(ctx, e.student.ID); err != nil {
 		return err
 	}

@@ -116,15 +116,10 @@ func (e *studentEdit) changeDiscount(ctx context.Context, basisPoints int, timin
 	}
 	changes := []audit.Change{{Label: "Discount", Before: audit.Percent(e.student.DiscountBasisPoints), After: audit.Percent(basisPoints)}}
 	if !e.isNew {
-		firstMonth := e.admin.Course.DateOf(e.now).Month()
-		if timing == api.ChangeTimingNextMonth {
-			firstMonth = firstMonth.AddMonths(1)
-		}
+		firstMonth := billing.GetFirstMonth(timing, e.admin.Course.DateOf(e.now))
 		changes = append(changes, audit.Change{Label: "Applies from", After: audit.Month(firstMonth)})
 	}
-	if err := e.recordAudit(ctx, "student.discount", "Changed the discount", changes...); err != nil {
-		return err
-	}
+	e.addAuditEntry("student.discount", "Changed the discount", changes...)
 	return e.ledger.ApplyDiscountChange(ctx, e.student.ID, timing)
 }
 
@@ -172,11 +167,9 @@ func (e *studentEdit) applyFreezes(ctx context.Context, field string, freezes []
 	return nil
 }
 
-func (e *studentEdit) recordAudit(ctx context.Context, action, summary string, changes ...audit.Change) error {
-	return audit.Record(ctx, e.queries, audit.Entry{
-		CourseID: e.admin.Course.ID, ActorID: &e.admin.ID, Time: e.now,
-		Action: action, Summary: summary, Changes: changes, StudentID: &e.student.ID,
-	})
+// addAuditEntry goes through the ledger, which adds the change of the student's balance.
+func (e *studentEdit) addAuditEntry(action, summary string, changes ...audit.Change) {
+	e.ledger.AddAuditEntry(audit.Entry{Action: action, Summary: summary, Changes: changes, StudentID: &e.student.ID})
 }
 
 func (e *studentEdit) publishChange(ctx context.Context) error {

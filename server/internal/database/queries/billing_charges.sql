@@ -9,7 +9,8 @@ INSERT INTO charges (
 UPDATE charges
 SET share_version_id = @share_version_id, fee_minor = @fee_minor, discount_basis_points = @discount_basis_points,
     proration_unit = @proration_unit, prorated_count = @prorated_count, prorated_total = @prorated_total,
-    override_minor = @override_minor, state = @state, amount_minor = @amount_minor,
+    override_minor = @override_minor, override_before_archive_minor = @override_before_archive_minor,
+    state = @state, amount_minor = @amount_minor,
     carried_from_frozen = carried_from_frozen AND paid_minor < @amount_minor
 WHERE course_id = @course_id AND id = @id;
 
@@ -38,12 +39,12 @@ ORDER BY month, sequence_number;
 
 -- name: ListMonthlyChargesOfGroup :many
 SELECT * FROM charges
-WHERE course_id = @course_id AND group_id = @group_id::uuid AND month = @month AND kind = 'monthly'
+WHERE course_id = @course_id AND group_id = @group_id::uuid AND month >= @month AND kind = 'monthly'
 ORDER BY sequence_number;
 
 -- name: ListMonthlyChargesOfStudent :many
 SELECT * FROM charges
-WHERE course_id = @course_id AND student_id = @student_id AND month = @month AND kind = 'monthly'
+WHERE course_id = @course_id AND student_id = @student_id AND month >= @month AND kind = 'monthly'
 ORDER BY sequence_number;
 
 -- name: ListChargesToSettle :many

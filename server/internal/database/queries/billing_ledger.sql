@@ -95,3 +95,19 @@ JOIN memberships ON memberships.id = totals.membership_id
 WHERE totals.course_id = @course_id
   AND totals.membership_id = ANY (@membership_ids::uuid[]) AND totals.month = ANY (@months::date[])
 ORDER BY totals.month, memberships.sequence_number;
+
+-- name: RescaleCoursePrices :exec
+-- The new versions make an editor that still shows the old amounts stale.
+WITH rescaled_groups AS (
+    UPDATE groups SET monthly_fee_minor = rescale_amount(monthly_fee_minor, @exponent::integer), version = version + 1
+    WHERE groups.course_id = @course_id
+), rescaled_enrollments AS (
+    UPDATE enrollments
+    SET start_amount_minor = rescale_amount(start_amount_minor, @exponent::integer),
+        end_amount_minor = rescale_amount(end_amount_minor, @exponent::integer)
+    WHERE enrollments.course_id = @course_id
+), rescaled_terms AS (
+    UPDATE salary_terms SET rate_minor = rescale_amount(rate_minor, @exponent::integer)
+    WHERE salary_terms.course_id = @course_id
+)
+UPDATE memberships SET version = version + 1 WHERE memberships.course_id = @course_id;
