@@ -3,6 +3,9 @@ package reliability_test
 import (
 	"fmt"
 	"net/http"
+	"slices"
+	"strconv"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -12,7 +15,11 @@ import (
 	"classtally/server/internal/apitest"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/money"
+	"classtally/server/internal/report/reporttest"
 )
+
+// firstRecordMonth is the earliest month in which an operation dates a record.
+var firstRecordMonth = apitest.ParseMonth("2027-01")
 
 // Check runs after every operation.
 func (m *ledgerMachine) Check(t *rapid.T) {
@@ -21,6 +28,7 @@ func (m *ledgerMachine) Check(t *rapid.T) {
 	require.Empty(t, violations)
 	require.Zero(t, m.countSplitsApartFromTheirCharges(), "a default split differs from its charges' shares by more than rounding")
 	require.Zero(t, m.countNegativeSplitLines())
+	require.Zero(t, m.querySum(`SELECT sum(amount_minor) FROM payment_splits WHERE kind = 'refund' AND amount_minor > 0`), "a refund credits a teacher")
 }
 
 // countSplitsApartFromTheirCharges looks at the payments that have no credit left.
@@ -68,29 +76,85 @@ func (m *ledgerMachine) checkScreensAgree(t *rapid.T) {
 	openingCreditMinor := m.querySum(`SELECT sum(amount_minor) FROM payments WHERE kind = 'openingCredit' AND voided_at IS NULL`)
 	require.Equal(t, m.expectedNetCashMinor, netPaidMinor-openingCreditMinor)
 	courseMinor := m.querySum(`SELECT sum(amount_minor) FROM payment_splits WHERE active AND membership_id IS NULL`)
-	collectedMinor, outstandingMinor := m.sumSalaries(t)
-	require.Equal(t, netPaidMinor, collectedMinor+courseMinor)
-	require.Equal(t, outstandingMinor, dashboard.Salaries.AmountMinor)
+	salaries := m.sumSalaries(t)
+	require.Equal(t, netPaidMinor, salaries.collectedMinor+courseMinor)
+	require.Equal(t, m.expectedPaidOutMinor, salaries.paidMinor)
+	require.Equal(t, salaries.outstandingMinor, dashboard.Salaries.AmountMinor)
 
 	today := m.getToday()
 	cashier := call[api.CashEntryList](t, m, http.MethodGet, fmt.Sprintf("/payments?from=%s&to=%s", today.Month().FirstDay(), today), nil)
 	require.Equal(t, cashier.Totals.NetMinor, dashboard.Cash.MonthMinor)
 }
 
-// sumSalaries adds up the Salaries screen of every month in which a payment may be dated.
-func (m *ledgerMachine) sumSalaries(t *rapid.T) (collectedMinor, outstandingMinor int64) {
-	earnedByTeacher := map[uuid.UUID]int64{}
-	for month := apitest.ParseMonth("2027-02"); !month.After(m.getToday().Month()); month = month.AddMonths(1) {
-		for _, salary := range call[api.SalaryList](t, m, http.MethodGet, fmt.Sprint("/salaries?month=", month), nil).Items {
-			require.Equal(t, money.ApplyRate(*salary.CollectedMinor, salaryRate), salary.EarnedMinor)
-			collectedMinor += *salary.CollectedMinor
-			earnedByTeacher[salary.Teacher.ID] += salary.EarnedMinor
+// checkExportsAgree requires the payments, debts and salaries workbooks to show the money of the screens.
+func (m *ledgerMachine) checkExportsAgree(t *rapid.T) {
+	payments := m.exportWorkbook(t, api.ReportTypePayments)
+	m.checkColumnSum(t, payments, "Payments", "Amount", m.expectedNetCashMinor)
+
+	debts, debtList := m.exportWorkbook(t, api.ReportTypeDebts), call[api.DebtList](t, m, http.MethodGet, "/debts", nil)
+	m.checkColumnSum(t, debts, "Debts by month", "Owed", debtList.MonthlyMinor)
+	m.checkColumnSum(t, debts, "Carried from frozen months", "Owed", debtList.CarriedMinor)
+
+	salaries, totals := m.exportWorkbook(t, api.ReportTypeSalaries), m.sumSalaries(t)
+	m.checkColumnSum(t, salaries, "Salaries", "Collected", totals.collectedMinor)
+	m.checkColumnSum(t, salaries, "Salaries", "Earned", totals.earnedMinor)
+	m.checkColumnSum(t, salaries, "Salaries", "Paid", totals.paidMinor)
+	m.checkColumnSum(t, salaries, "Salaries", "Left", totals.remainingMinor)
+	m.checkColumnSum(t, salaries, "Payouts", "Amount", totals.paidMinor)
+}
+
+func (m *ledgerMachine) exportWorkbook(t *rapid.T, reportType api.ReportType) []byte {
+	body := apitest.JSON{"format": api.DocumentFormatXlsx, "from": firstRecordMonth.FirstDay(), "to": m.getToday()}
+	workbook, isAccepted := m.attempt(t, http.MethodPost, fmt.Sprint("/reports/", reportType), body)
+	require.True(t, isAccepted, "export of %s", reportType)
+	return workbook
+}
+
+// checkColumnSum requires the sum of a column's rows, and its total, to equal expectedMinor.
+func (m *ledgerMachine) checkColumnSum(t *rapid.T, workbook []byte, sheetName, columnTitle string, expectedMinor int64) {
+	rows := reporttest.ReadSheet(m.test, workbook, sheetName)
+	columnIndex := slices.Index(rows[0], columnTitle)
+	require.GreaterOrEqual(t, columnIndex, 0, "sheet %s has no column %s", sheetName, columnTitle)
+	var rowSumMinor, totalMinor int64
+	for _, row := range rows[1:] {
+		if columnIndex >= len(row) || row[columnIndex] == "" {
+			continue
+		}
+		amountMinor, err := strconv.ParseInt(strings.NewReplacer("$", "", ",", "", ".", "").Replace(row[columnIndex]), 10, 64)
+		require.NoError(t, err)
+		if row[0] == "Total" {
+			totalMinor = amountMinor
+		} else {
+			rowSumMinor += amountMinor
 		}
 	}
-	for _, earnedMinor := range earnedByTeacher {
-		outstandingMinor += max(earnedMinor, 0)
+	require.Equal(t, expectedMinor, rowSumMinor, "rows of %s in sheet %s", columnTitle, sheetName)
+	require.Equal(t, expectedMinor, totalMinor, "total of %s in sheet %s", columnTitle, sheetName)
+}
+
+type salaryTotals struct {
+	collectedMinor, earnedMinor, paidMinor, remainingMinor, outstandingMinor int64
+}
+
+// sumSalaries adds up the Salaries screen of every month.
+func (m *ledgerMachine) sumSalaries(t *rapid.T) salaryTotals {
+	var totals salaryTotals
+	runningTotals := map[uuid.UUID]int64{}
+	for month := firstRecordMonth; !month.After(m.getToday().Month()); month = month.AddMonths(1) {
+		list := call[api.SalaryList](t, m, http.MethodGet, fmt.Sprint("/salaries?month=", month), nil)
+		totals.earnedMinor += list.EarnedMinor
+		totals.paidMinor += list.PaidMinor
+		totals.remainingMinor += list.RemainingMinor
+		for _, salary := range list.Items {
+			require.Equal(t, money.ApplyRate(*salary.CollectedMinor, salary.Terms.RateBasisPoints), salary.EarnedMinor)
+			totals.collectedMinor += *salary.CollectedMinor
+			runningTotals[salary.Teacher.ID] += salary.EarnedMinor - salary.PaidMinor
+		}
 	}
-	return collectedMinor, outstandingMinor
+	for _, runningTotalMinor := range runningTotals {
+		totals.outstandingMinor += max(runningTotalMinor, 0)
+	}
+	return totals
 }
 
 func (m *ledgerMachine) querySum(query string) int64 {

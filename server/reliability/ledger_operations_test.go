@@ -80,6 +80,7 @@ func (m *ledgerMachine) AddRefundOfCharge(t *rapid.T) {
 
 func (m *ledgerMachine) recordRefund(t *rapid.T, input api.RefundInput) {
 	input.ClientID, input.Method = new(apitest.GenerateClientID()), api.PaymentMethodCash
+	input.RefundedOn = new(m.getToday().AddDays(-rapid.SampledFrom([]int{0, 0, 5, 35}).Draw(t, "daysAgo")))
 	if _, isAccepted := m.attempt(t, http.MethodPost, "/refunds", input); isAccepted {
 		m.expectedNetCashMinor -= *input.AmountMinor
 	}

@@ -29,22 +29,28 @@ const (
 // ledgerMachine applies random operations to one course through the API, and checks the ledger's
 // invariants after each. rapid takes its exported methods as the operations.
 type ledgerMachine struct {
+	// test is for the helpers that take a testing.TB, which rapid.T is not.
+	test                             *testing.T
 	course                           *apitest.Course
 	teacherIDs, groupIDs, studentIDs []uuid.UUID
 	// expectedNetCashMinor is the acknowledged payments less the acknowledged refunds.
 	expectedNetCashMinor int64
+	// expectedPaidOutMinor is the acknowledged payouts that are not voided.
+	expectedPaidOutMinor int64
 }
 
 func TestLedgerInvariantsHoldAfterAnySequenceOfOperations(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
+	test := t
 	rapid.Check(t, func(t *rapid.T) {
 		server.Exec(`DELETE FROM courses`)
 		server.Clock.Set(apitest.StartTime)
-		machine := &ledgerMachine{course: server.CreateCourse(api.CourseInput{})}
+		machine := &ledgerMachine{test: test, course: server.CreateCourse(api.CourseInput{})}
 		machine.createRoster(t)
 		t.Repeat(rapid.StateMachineActions(machine))
 		machine.checkScreensAgree(t)
+		machine.checkExportsAgree(t)
 	})
 }
 
