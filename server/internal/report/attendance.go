@@ -134,7 +134,7 @@ func buildAttendanceTable(journal *attendanceJournal, reportPeriod period) docum
 	}
 	return document.WithRows(document.Table{
 		Title:        journal.group.Name,
-		Caption:      "P present · L late · A absent · empty not marked",
+		Caption:      "P present · L late · A absent · an empty cell was not marked",
 		Columns:      append(columns, attendanceCountColumns...),
 		Totals:       append(totals, countAttendance(journal.columns...).buildValues()...),
 		EmptyMessage: "No students in this period.",

@@ -107,7 +107,7 @@ func loadDebtTable(ctx context.Context, queries *store.Queries, scope scope, sec
 		Title:           section.title,
 		Columns:         debtColumns,
 		OmittedRowCount: section.chargeCount - len(charges),
-		Totals: buildTotals(debtColumns, "Total",
+		Totals: buildTotals(debtColumns,
 			document.Amount(section.amountMinor), document.Amount(section.paidMinor), section.owed()),
 		EmptyMessage: section.emptyMessage,
 	}, charges, buildDebtRow), nil

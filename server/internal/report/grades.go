@@ -30,12 +30,13 @@ func countGrades(lessons []gradedLesson) (gradeCount int) {
 	return gradeCount
 }
 
+// computeGradeAverage returns the mean grade, to one decimal.
 func computeGradeAverage(lessons ...gradedLesson) document.Value {
 	var gradeTotal int64
 	for _, lesson := range lessons {
 		gradeTotal += lesson.GradeTotal
 	}
-	return computeMean(document.Score, gradeTotal*100, countGrades(lessons))
+	return computeMean(func(tenths int) document.Value { return document.Score(tenths * 10) }, gradeTotal*10, countGrades(lessons))
 }
 
 // computeExamAverage returns the points scored as a share of the points that could be scored.

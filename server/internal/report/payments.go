@@ -93,7 +93,7 @@ func summarizePayments(ctx context.Context, queries *store.Queries, scope scope)
 		table := document.WithRows(document.Table{
 			Title:        "Payments",
 			Columns:      paymentColumns,
-			Totals:       buildTotals(paymentColumns, "Total", document.Amount(totalMinor)),
+			Totals:       buildTotals(paymentColumns, document.Amount(totalMinor)),
 			EmptyMessage: "No payments in this period.",
 		}, entries, buildPaymentRow)
 		table.OmittedRowCount = rowCount - len(entries)

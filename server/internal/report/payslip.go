@@ -70,7 +70,7 @@ func buildPayslipGroupTable(statement api.SalaryStatement, currencyCode string) 
 		Title:        "Earnings",
 		Caption:      describeTerms(month.Terms, currencyCode),
 		Columns:      columns,
-		Totals:       buildTotals(columns, "Total", listEarningValues(month.LessonCount, month.CollectedMinor, month.EarnedMinor)...),
+		Totals:       buildTotals(columns, listEarningValues(month.LessonCount, month.CollectedMinor, month.EarnedMinor)...),
 		EmptyMessage: "No lessons or collected fees in this month.",
 	}, statement.Groups, func(total api.SalaryGroupTotal) document.Row {
 		groupName := "Other"
@@ -95,7 +95,7 @@ func buildPayslipPayoutTable(statement api.SalaryStatement) document.Table {
 	return document.WithRows(document.Table{
 		Title:        "Payouts",
 		Columns:      payslipPayoutColumns,
-		Totals:       buildTotals(payslipPayoutColumns, "Total", document.Amount(statement.Salary.PaidMinor)),
+		Totals:       buildTotals(payslipPayoutColumns, document.Amount(statement.Salary.PaidMinor)),
 		EmptyMessage: "Nothing has been paid for this month yet.",
 	}, statement.Payouts, func(payout api.SalaryStatementPayout) document.Row {
 		return document.NewRow(document.Date(payout.PaidOn), document.Text(methodLabels[string(payout.Method)]), document.Amount(payout.AmountMinor))

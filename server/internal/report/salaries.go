@@ -146,7 +146,7 @@ func buildPayoutTable(payouts []store.ListSalaryReportPayoutsRow, paidMinor int6
 	return document.WithRows(document.Table{
 		Title:        "Payouts",
 		Columns:      payoutColumns,
-		Totals:       buildTotals(payoutColumns, "Total", document.Amount(paidMinor)),
+		Totals:       buildTotals(payoutColumns, document.Amount(paidMinor)),
 		EmptyMessage: "No payouts for this period.",
 	}, payouts, func(payout store.ListSalaryReportPayoutsRow) document.Row {
 		return buildCashRow(payout.Note, payout.VoidReason, payout.AmountMinor,

@@ -73,7 +73,7 @@ func (s *Service) exportStatement(ctx context.Context, course access.Course, stu
 		doc.Tables = []document.Table{document.WithRows(document.Table{
 			Title:        "Charges and payments",
 			Columns:      statementColumns,
-			Totals:       buildTotals(statementColumns, "Total", document.Amount(ledger.BalanceMinor), document.Value{}),
+			Totals:       buildTotals(statementColumns, document.Amount(ledger.BalanceMinor), document.Value{}),
 			EmptyMessage: "No charges or payments yet.",
 		}, ledger.Entries, func(entry api.StatementEntry) document.Row { return buildStatementRow(entry, course.Currency) })}
 		doc.Notes = []string{"A positive balance is owed, and a negative balance is credit. A voided entry does not change the balance."}

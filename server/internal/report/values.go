@@ -7,10 +7,10 @@ import (
 	"classtally/server/internal/report/document"
 )
 
-// buildTotals returns a totals row with label in its first column and values in its last ones.
-func buildTotals(columns []document.Column, label string, values ...document.Value) []document.Value {
+// buildTotals returns a totals row with values in its last columns.
+func buildTotals(columns []document.Column, values ...document.Value) []document.Value {
 	totals := make([]document.Value, len(columns))
-	totals[0] = document.Text(label)
+	totals[0] = document.Text("Total")
 	copy(totals[len(totals)-len(values):], values)
 	return totals
 }

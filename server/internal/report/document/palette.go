@@ -24,6 +24,14 @@ func (c Color) RGB() (red, green, blue int) {
 	return int(c >> 16 & 0xFF), int(c >> 8 & 0xFF), int(c & 0xFF)
 }
 
+// Tint returns a light shade of c, on which c stays readable.
+func (c Color) Tint() Color {
+	const opacityPercent = 13
+	lighten := func(channel int) int { return 0xFF - (0xFF-channel)*opacityPercent/100 }
+	red, green, blue := c.RGB()
+	return Color(lighten(red)<<16 | lighten(green)<<8 | lighten(blue))
+}
+
 // Color returns the text colour of t.
 func (t Tone) Color() Color {
 	switch t {

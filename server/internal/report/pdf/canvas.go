@@ -125,7 +125,8 @@ func (c *canvas) measureText(text string, style textStyle) float64 {
 	return c.pdf.GetStringWidth(text)
 }
 
-// wrapText breaks text into lines of at most width: at spaces, and inside a longer word.
+// wrapText breaks text into lines of at most width: at a space, else after a hyphen, else
+// inside the word.
 func (c *canvas) wrapText(text string, width float64, style textStyle) []string {
 	const roundingTolerance = 0.01
 	var lines []string
@@ -137,6 +138,8 @@ func (c *canvas) wrapText(text string, width float64, style textStyle) []string 
 				lineEnd = index
 				if spaceIndex := strings.LastIndexByte(text[:index+1], ' '); spaceIndex > 0 {
 					lineEnd = spaceIndex
+				} else if hyphenIndex := strings.LastIndexByte(text[:index], '-'); hyphenIndex > 0 {
+					lineEnd = hyphenIndex + 1
 				}
 				break
 			}

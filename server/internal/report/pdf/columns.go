@@ -10,7 +10,7 @@ import (
 const (
 	cellPadding        = 6.0
 	gridCellPadding    = 3.0
-	minGridColumnWidth = 25.0
+	minGridColumnWidth = 33.0
 	maxGridColumnWidth = 96.0
 	// maxJournalNameWidth leaves most of the page to a journal's grid columns.
 	maxJournalNameWidth = 170.0

@@ -27,14 +27,15 @@ func Render(ctx context.Context, doc document.Document, output io.Writer) error 
 	c.addPage()
 	c.drawHeading(doc)
 	c.drawFigures(doc.Figures)
+	for _, note := range doc.Notes {
+		c.drawParagraph(note, noteStyle)
+	}
+	c.top += blockGap - figureGap
 	c.drawChart(doc.Chart)
 	for _, table := range doc.Tables {
 		if err := c.drawTable(ctx, table); err != nil {
 			return fmt.Errorf("draw table: %w", err)
 		}
-	}
-	for _, note := range doc.Notes {
-		c.drawParagraph(note, noteStyle)
 	}
 	if c.charset.hasOmittedSymbols {
 		c.drawParagraph(omittedSymbolsNote, noteStyle)

@@ -87,7 +87,7 @@ func (c *canvas) drawFigures(figures []document.Figure) {
 		area.top += labelStyle.lineHeight() + 2
 		c.drawLines(area, valueStyle, text)
 	}
-	c.top += figureHeight + blockGap
+	c.top += figureHeight + figureGap
 }
 
 // drawChart draws bars from a zero line. A single bar compares nothing, so it is omitted.

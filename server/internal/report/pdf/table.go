@@ -26,6 +26,8 @@ var (
 type cell struct {
 	lines []string
 	style textStyle
+	// isHighlighted puts a tint behind a journal mark that needs attention.
+	isHighlighted bool
 }
 
 // checkProgress returns the reason to stop drawing, if there is one.
@@ -148,6 +150,7 @@ func (c *canvas) wrapRow(columns []columnLayout, row document.Row, baseStyle tex
 			style.color, style.isStruck = document.ColorTextMuted, value.Kind == document.KindAmount
 		}
 		cells[index] = c.wrapCell(column, c.prepareValue(value), style)
+		cells[index].isHighlighted = column.IsGrid && (value.Tone == document.ToneWarning || value.Tone == document.ToneDanger)
 	}
 	return cells
 }
@@ -166,6 +169,11 @@ func (c *canvas) drawCells(columns []columnLayout, cells []cell, top float64) {
 	left := pageMargin
 	for index, column := range columns {
 		area := rectangle{left: left + column.padding(), top: top, width: column.width - 2*column.padding()}
+		if cells[index].isHighlighted {
+			const width, overhang = 17.0, 1.0
+			tintArea := rectangle{left + (column.width-width)/2, top - overhang, width, bodyStyle.lineHeight() + 2*overhang}
+			c.fillRectangle(tintArea, 4, cells[index].style.color.Tint())
+		}
 		c.drawLines(area, cells[index].style, cells[index].lines...)
 		left += column.width
 	}

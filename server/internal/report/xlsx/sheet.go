@@ -13,8 +13,13 @@ import (
 	"classtally/server/internal/report/document"
 )
 
-// headingRowCount is the number of rows that writeHeading writes.
-const headingRowCount = 3
+const (
+	// headingRowCount is the number of rows that writeHeading writes.
+	headingRowCount = 3
+	// Heights are in points. They are set explicitly, since not every viewer fits a row to its text.
+	titleHeight = 26
+	lineHeight  = 15
+)
 
 // dateEpoch is day 0 of Excel's 1900 date system, for dates after February 1900.
 var dateEpoch = calendar.NewDate(1899, 12, 30)
@@ -23,8 +28,10 @@ var dateEpoch = calendar.NewDate(1899, 12, 30)
 type sheet struct {
 	workbook *workbook
 	stream   *excelize.StreamWriter
-	rowCount int
-	err      error
+	// columnWidths are in characters.
+	columnWidths []float64
+	rowCount     int
+	err          error
 }
 
 // openSheet adds a sheet. filter is nil for a sheet that is not a table.
@@ -37,6 +44,10 @@ func (w *workbook) openSheet(title string, columnWidths []float64, filter *filte
 	if filter != nil {
 		if err := w.file.AutoFilter(name, filter.reference, nil); err != nil {
 			return nil, fmt.Errorf("set filter %s: %w", filter.reference, err)
+		}
+		headerRows := fmt.Sprintf("'%[1]s'!$%[2]d:$%[2]d", name, headerRowNumber)
+		if err := w.file.SetDefinedName(&excelize.DefinedName{Name: "_xlnm.Print_Titles", RefersTo: headerRows, Scope: name}); err != nil {
+			return nil, fmt.Errorf("repeat header on printed pages: %w", err)
 		}
 	}
 	if err := w.setPageLayout(name); err != nil {
@@ -56,7 +67,7 @@ func (w *workbook) openSheet(title string, columnWidths []float64, filter *filte
 			return nil, fmt.Errorf("freeze header: %w", err)
 		}
 	}
-	return &sheet{workbook: w, stream: stream}, nil
+	return &sheet{workbook: w, stream: stream, columnWidths: columnWidths}, nil
 }
 
 // setPageLayout makes the sheet print on A4, one page wide.
@@ -76,19 +87,19 @@ func (w *workbook) setPageLayout(sheetName string) error {
 
 func (s *sheet) writeHeading(title, caption string) {
 	doc := s.workbook.document
-	s.writeRow(s.buildCell(document.Text(title), cellStyle{role: roleTitle}))
+	s.writeRow(titleHeight, s.buildCell(document.Text(title), cellStyle{role: roleTitle}))
 	s.writeCaption(strings.Join(append([]string{doc.CourseName}, doc.Scope...), " · "))
 	s.writeCaption(caption)
 }
 
 func (s *sheet) writeCaption(text string) {
-	s.writeRow(s.buildCell(document.Text(text), cellStyle{role: roleCaption}))
+	s.writeRow(0, s.buildCell(document.Text(text), cellStyle{role: roleCaption}))
 }
 
-// writeRow appends a row of excelize.Cell values. A nil cell is left out.
-func (s *sheet) writeRow(cells ...any) {
+// writeRow appends a row of excelize.Cell values. A nil cell is left out, and a height of 0 is the default.
+func (s *sheet) writeRow(height float64, cells ...any) {
 	s.rowCount++
-	s.err = cmp.Or(s.err, s.stream.SetRow("A"+strconv.Itoa(s.rowCount), cells))
+	s.err = cmp.Or(s.err, s.stream.SetRow("A"+strconv.Itoa(s.rowCount), cells, excelize.RowOpts{Height: height}))
 }
 
 // buildCell returns value as a typed cell. Text is written as a string, never as a formula.

@@ -3,6 +3,7 @@ package xlsx
 import (
 	"context"
 	"fmt"
+	"math"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -73,11 +74,14 @@ func (w *workbook) writeTable(ctx context.Context, table document.Table) error {
 
 func (s *sheet) writeHeader(columns []document.Column) {
 	cells := make([]any, len(columns))
+	titleLineCount := 1
 	for index, column := range columns {
+		titleLineCount = max(titleLineCount, s.estimateLineCount(column.Title, index))
 		title := strings.TrimSpace(column.Title + "\n" + column.Subtitle)
 		cells[index] = s.buildCell(document.Text(title), cellStyle{role: roleHeader, alignment: column.Alignment()})
 	}
-	s.writeRow(cells...)
+	// The further line holds the subtitles, and keeps the filter buttons off the titles.
+	s.writeRow(float64(titleLineCount+1)*lineHeight, cells...)
 }
 
 func (s *sheet) writeRecord(columns []document.Column, row document.Row) {
@@ -86,12 +90,25 @@ func (s *sheet) writeRecord(columns []document.Column, row document.Row) {
 		role = roleVoided
 	}
 	cells := make([]any, len(columns))
+	height := 0.0
 	for index, value := range row.Values {
+		if lineCount := s.estimateLineCount(value.Text, index); lineCount > 1 {
+			height = max(height, min(float64(lineCount)*lineHeight, excelize.MaxRowHeight))
+		}
 		if value.Kind != document.KindEmpty {
 			cells[index] = s.buildCell(value, cellStyle{role: role, alignment: columns[index].Alignment()})
 		}
 	}
-	s.writeRow(cells...)
+	s.writeRow(height, cells...)
+}
+
+// estimateLineCount returns how many lines text takes when it wraps in the column at columnIndex.
+func (s *sheet) estimateLineCount(text string, columnIndex int) int {
+	lineCount := 0
+	for line := range strings.Lines(text) {
+		lineCount += int(math.Ceil(float64(utf8.RuneCountInString(line)) / s.columnWidths[columnIndex]))
+	}
+	return lineCount
 }
 
 // writeTotals gives a summed column a formula that follows the filter. The cell also stores the
@@ -109,7 +126,7 @@ func (s *sheet) writeTotals(table document.Table) error {
 		}
 		cells[index] = cell
 	}
-	s.writeRow(cells...)
+	s.writeRow(0, cells...)
 	return nil
 }
 

@@ -116,12 +116,12 @@ func (w *workbook) writeSummary() error {
 	}
 	sheet.writeHeading(w.document.Title, "")
 	for _, figure := range w.document.Figures {
-		sheet.writeRow(
+		sheet.writeRow(0,
 			sheet.buildCell(document.Text(figure.Label), cellStyle{}),
 			sheet.buildCell(figure.Value, cellStyle{role: roleTotal, alignment: document.AlignRight}),
 		)
 	}
-	sheet.writeRow()
+	sheet.writeRow(0)
 	for _, note := range w.document.Notes {
 		sheet.writeCaption(note)
 	}

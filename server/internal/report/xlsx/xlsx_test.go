@@ -76,6 +76,14 @@ func TestRenderGivesATotalAFormulaOverItsRows(t *testing.T) {
 	assert.Equal(t, "SUBTOTAL(109,H5:H6)", actual)
 }
 
+func TestRenderMakesARowTallEnoughForItsWrappedText(t *testing.T) {
+	t.Parallel()
+	actual, err := reporttest.OpenWorkbook(t, renderPayments(t, strings.Repeat("note ", 25))).GetRowHeight("Payments", 5)
+
+	require.NoError(t, err)
+	assert.InDelta(t, 3*15, actual, 0)
+}
+
 func TestRenderFreezesTheHeader(t *testing.T) {
 	t.Parallel()
 	actual, err := reporttest.OpenWorkbook(t, renderPayments(t, "")).GetPanes("Payments")
