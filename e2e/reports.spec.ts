@@ -72,3 +72,14 @@ test('cancelling an export aborts its request', async ({ page, app, server }) =>
 
   await expect(page.getByRole('button', { name: 'Export as PDF' })).toBeVisible();
 });
+
+test("a student's statement is shared as a PDF", async ({ page, app, server }) => {
+  await app.signIn(await arrangePayments(server, ['Adam Novak']), '/admin/students');
+
+  await page.getByRole('button', { name: /Adam Novak/ }).click();
+  const file = await app.captureShare(() =>
+    page.getByRole('button', { name: 'Share statement' }).click(),
+  );
+
+  expect(await readPdfText(file.bytes)).toContain('Cash payment Receipt 1 -$90.50 $9.50');
+});

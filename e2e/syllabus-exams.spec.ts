@@ -54,10 +54,10 @@ test('a teacher creates an exam and enters its scores from the keyboard', async 
   await page.keyboard.type('20');
   await page.getByRole('button', { name: 'Save 2 scores' }).click();
 
-  await expect(page.getByText('Lowest 20 · highest 34.5')).toBeVisible();
+  await expect(page.getByText('Scores from 20 to 34.5')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(
-    page.getByRole('button', { name: /Mock exam.*2 scores.*27\.25 \/ 40/ }),
+    page.getByRole('button', { name: /Mock exam.*2 scores.*27\.25 of 40/ }),
   ).toBeVisible();
 });
 

@@ -9,7 +9,7 @@ const amount: ReportValue = { kind: 'amount', number: 9000, tone: 'neutral' };
 const preview: ReportPreview = {
   scope: ['March 2027', 'All groups'],
   figures: [{ label: 'Received, less refunds', value: amount }],
-  chart: { title: 'Received by day', bars: [] },
+  chart: { title: 'Received by day', isRanking: false, bars: [] },
   sections: [
     {
       title: 'Payments',

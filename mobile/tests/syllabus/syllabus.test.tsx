@@ -36,7 +36,7 @@ test('a pasted list loses its markers and blank lines', () => {
 test('the progress names the next topic', async () => {
   await renderSyllabus();
 
-  expect(await screen.findByText('1 of 3 topics')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
   expect(screen.getByText('Next: Powers')).toBeOnTheScreen();
 });
 

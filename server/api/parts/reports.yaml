@@ -92,9 +92,11 @@ components:
         value: { $ref: '#/components/schemas/ReportValue' }
     ReportChart:
       type: object
-      required: [title, bars]
+      required: [title, isRanking, bars]
       properties:
         title: { type: string }
+        isRanking:
+          { type: boolean, description: 'The bars are names, largest first, and not dates.' }
         bars: { type: array, items: { $ref: '#/components/schemas/ReportFigure' } }
     ReportPreviewRow:
       type: object

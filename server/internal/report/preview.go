@@ -29,7 +29,7 @@ func buildPreview(doc document.Document) api.ReportPreview {
 	preview := api.ReportPreview{
 		Scope:    doc.Scope,
 		Figures:  toPreviewFigures(doc.Figures),
-		Chart:    api.ReportChart{Title: doc.Chart.Title, Bars: toPreviewFigures(doc.Chart.Bars)},
+		Chart:    api.ReportChart{Title: doc.Chart.Title, IsRanking: doc.Chart.IsRanking, Bars: toPreviewFigures(doc.Chart.Bars)},
 		Sections: []api.ReportPreviewSection{},
 	}
 	formatter := document.NewFormatter(doc.Currency, "")

@@ -170,9 +170,9 @@ func buildSalaryChart(salaries []salary.MonthlySalary) document.Chart {
 	}
 	slices.SortStableFunc(bars, func(a, b document.Figure) int { return cmp.Compare(b.Value.Number, a.Value.Number) })
 	if len(bars) > maxBarCount {
-		return document.Chart{Title: "Highest earnings", Bars: bars[:maxBarCount]}
+		return document.Chart{Title: "Highest earnings", IsRanking: true, Bars: bars[:maxBarCount]}
 	}
-	return document.Chart{Title: "Earned by teacher", Bars: bars}
+	return document.Chart{Title: "Earned by teacher", IsRanking: true, Bars: bars}
 }
 
 func describeTerms(terms api.SalaryTerms, currencyCode string) string {

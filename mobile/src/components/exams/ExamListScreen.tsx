@@ -5,9 +5,11 @@ import type { ExamSummary } from '@/api/schema';
 import { Badge, Button, EmptyState, IconTile, ListRow, ListScreen } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useExamList } from '@/hooks/useExams';
-import { formatDate } from '@/utils/dates';
+import { formatShortDate } from '@/utils/dates';
 import { formatScore } from '@/utils/score';
 import { formatCount, joinDetails } from '@/utils/text';
+
+import { ExamTrendCard } from './ExamTrendCard';
 
 export function ExamListScreen({ groupId }: { groupId: string }): ReactElement {
   const query = useExamList(groupId);
@@ -26,7 +28,8 @@ export function ExamListScreen({ groupId }: { groupId: string }): ReactElement {
       items={query.data?.items}
       keyExtractor={({ id }) => id}
       renderItem={(exam) => <ExamRow exam={exam} today={today} />}
-      getSectionTitle={({ date }) => (date > today ? 'Upcoming' : 'Taken')}
+      getSectionTitle={({ date }) => (date > today ? 'Upcoming' : 'Average scores')}
+      header={query.data && <ExamTrendCard exams={query.data.items} />}
       empty={
         <EmptyState
           icon="ribbon"
@@ -48,12 +51,12 @@ function ExamRow({ exam, today }: { exam: ExamSummary; today: string }): ReactEl
     <ListRow
       title={exam.title}
       subtitle={joinDetails(
-        formatDate(exam.date, today),
+        formatShortDate(exam.date, today),
         average ? formatCount(exam.scoredCount, 'score') : `out of ${exam.maxScore}`,
       )}
       leading={<IconTile icon="ribbon-outline" tone="warning" />}
-      value={average && `${formatScore(average.scoreHundredths)} / ${exam.maxScore}`}
-      valueCaption={average && 'average'}
+      value={average && formatScore(average.scoreHundredths)}
+      valueCaption={average && `of ${exam.maxScore}`}
       trailing={needsScores && <Badge label="No scores" tone="warning" />}
       hasChevron={!average && !needsScores}
       onPress={() => router.push(`/staff/exams/${exam.id}`)}

@@ -82,17 +82,17 @@ export function ExamScoresForm({ detail, onRefresh }: ExamScoresFormProps): Reac
         <>
           <SectionHeader
             title={`Scores out of ${exam.maxScore}`}
-            subtitle="An empty score does not count as a zero"
+            subtitle="An empty score is not a zero"
             value={`${exam.scoredCount} of ${roster.length}`}
           />
           <ListCard>
-            {roster.map(({ student }, index) => {
+            {roster.map((entry, index) => {
               const nextStudentId = roster[index + 1]?.student.id;
               return (
                 <ScoreRow
-                  key={student.id}
+                  key={entry.student.id}
                   control={form.control}
-                  student={student}
+                  entry={entry}
                   onNext={nextStudentId ? () => form.setFocus(nextStudentId) : undefined}
                 />
               );

@@ -26,10 +26,10 @@ export function ExamStatisticsCard({
     <Card variant="outlined">
       <View className="flex-row items-center gap-4">
         <View className="flex-1">
-          <Text variant="caption">Average</Text>
-          <Text variant="display">{`${formatScore(average.scoreHundredths)} / ${maxScore}`}</Text>
+          <Text variant="caption">{`Average out of ${maxScore}`}</Text>
+          <Text variant="display">{formatScore(average.scoreHundredths)}</Text>
           <Text variant="caption">
-            {`Lowest ${formatScore(lowestHundredths)} · highest ${formatScore(highestHundredths)}`}
+            {`Scores from ${formatScore(lowestHundredths)} to ${formatScore(highestHundredths)}`}
           </Text>
         </View>
         <Ring

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { DocumentFormat } from '@/api/schema';
 import { Banner, Button, Text } from '@/components/ui';
@@ -14,22 +13,12 @@ export function ExportFooter({ selection }: { selection: ReportSelection }): Rea
   const { colors } = useTheme();
 
   if (activeFormat) {
-    const status = `Preparing the ${formatLabels[activeFormat]}…`;
     return (
-      <View className="min-h-[52px] flex-row items-center gap-4">
-        <View className="flex-1 gap-2">
-          <Text variant="label" accessibilityLiveRegion="polite">
-            {status}
-          </Text>
-          <View className="h-1.5">
-            <ProgressBar
-              indeterminate
-              accessibilityLabel={status}
-              color={colors.accentText}
-              style={{ height: 6, borderRadius: 3, backgroundColor: colors.surface }}
-            />
-          </View>
-        </View>
+      <View className="min-h-[52px] flex-row items-center gap-3">
+        <ActivityIndicator color={colors.accentText} />
+        <Text variant="label" accessibilityLiveRegion="polite" className="flex-1">
+          {`Preparing the ${formatLabels[activeFormat]}…`}
+        </Text>
         <Button label="Cancel" variant="secondary" size="small" onPress={cancelExport} />
       </View>
     );

@@ -20,7 +20,7 @@ export function ReportTypeTabs({ reports, value, onChange }: ReportTypeTabsProps
     return <SegmentedControl options={options} value={value} onChange={onChange} />;
   }
   return (
-    <View accessibilityRole="tablist" className="flex-row flex-wrap gap-y-2">
+    <View accessibilityRole="tablist" className="flex-row">
       {reports.map(({ type, label, icon, tone }) => {
         const isSelected = type === value;
         return (
@@ -31,7 +31,7 @@ export function ReportTypeTabs({ reports, value, onChange }: ReportTypeTabsProps
             accessibilityLabel={label}
             aria-selected={isSelected}
             onPress={() => onChange(type)}
-            className="min-w-[17%] grow items-center gap-1"
+            className="grow min-[380px]:basis-0 items-center gap-1"
           >
             {isSelected ? (
               <View className="h-11 w-11 items-center justify-center rounded-[14px] bg-accent">
@@ -40,7 +40,7 @@ export function ReportTypeTabs({ reports, value, onChange }: ReportTypeTabsProps
             ) : (
               <IconTile icon={icon} tone={tone} size={44} />
             )}
-            <Text variant="micro" color={isSelected ? 'text' : 'muted'}>
+            <Text variant="micro" maxFontSizeMultiplier={1.1} color={isSelected ? 'text' : 'muted'}>
               {label}
             </Text>
           </Touchable>

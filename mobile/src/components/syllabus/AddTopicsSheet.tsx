@@ -52,7 +52,7 @@ export function AddTopicsSheet({ isOpen, onClose, onAdd }: AddTopicsSheetProps):
         control={form.control}
         name="titles"
         label="Topics"
-        hint="One topic a line. You can paste a whole list."
+        hint="One topic a line, typed or pasted"
         multiline
         autoFocus
       />

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import type { SyllabusTopic } from '@/api/schema';
 import { Card, Ring, Text } from '@/components/ui';
-import { formatCount } from '@/utils/text';
 
 export function SyllabusProgressCard({ topics }: { topics: SyllabusTopic[] }): ReactElement {
   const remainingTopics = topics.filter(({ coveredOn }) => !coveredOn);
@@ -14,8 +13,8 @@ export function SyllabusProgressCard({ topics }: { topics: SyllabusTopic[] }): R
     <Card variant="outlined">
       <View className="flex-row items-center gap-4">
         <View className="flex-1">
-          <Text variant="caption">Covered</Text>
-          <Text variant="title">{`${coveredCount} of ${formatCount(topics.length, 'topic')}`}</Text>
+          <Text variant="caption">Topics covered</Text>
+          <Text variant="title">{`${coveredCount} of ${topics.length}`}</Text>
           <Text variant="caption" numberOfLines={2}>
             {nextTopic ? `Next: ${nextTopic.title}` : 'The whole syllabus is covered'}
           </Text>

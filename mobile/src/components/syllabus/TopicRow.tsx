@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { SyllabusTopic } from '@/api/schema';
 import { Icon, IconTile, ListRow, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
-import { formatDate } from '@/utils/dates';
+import { formatShortDate } from '@/utils/dates';
 import { joinClassNames } from '@/utils/text';
 
 interface TopicRowProps {
@@ -24,7 +24,7 @@ export function TopicRow({
   onPress,
 }: TopicRowProps): ReactElement {
   const today = useToday();
-  const status = topic.coveredOn && `Covered on ${formatDate(topic.coveredOn, today)}`;
+  const status = topic.coveredOn && `Covered ${formatShortDate(topic.coveredOn, today)}`;
   return (
     <View className="pb-2" testID={isDragging ? 'dragged-topic' : undefined}>
       <View

@@ -43,7 +43,9 @@ type Figure struct {
 // Chart is a series of bars whose values are of one kind.
 type Chart struct {
 	Title string
-	Bars  []Figure
+	// IsRanking states that the bars are names, largest first, and not dates.
+	IsRanking bool
+	Bars      []Figure
 }
 
 // Table is one section of a document.

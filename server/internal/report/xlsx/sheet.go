@@ -45,10 +45,6 @@ func (w *workbook) openSheet(title string, columnWidths []float64, filter *filte
 		if err := w.file.AutoFilter(name, filter.reference, nil); err != nil {
 			return nil, fmt.Errorf("set filter %s: %w", filter.reference, err)
 		}
-		headerRows := fmt.Sprintf("'%[1]s'!$%[2]d:$%[2]d", name, headerRowNumber)
-		if err := w.file.SetDefinedName(&excelize.DefinedName{Name: "_xlnm.Print_Titles", RefersTo: headerRows, Scope: name}); err != nil {
-			return nil, fmt.Errorf("repeat header on printed pages: %w", err)
-		}
 	}
 	if err := w.setPageLayout(name); err != nil {
 		return nil, fmt.Errorf("set page layout: %w", err)

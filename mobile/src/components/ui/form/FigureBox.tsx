@@ -13,6 +13,8 @@ import { useInputFocus } from './useInputFocus';
 interface FigureBoxProps extends TextBoxProps {
   /** `hero` is a screen's main amount. `compact` sits in a row, and hides its label. */
   variant: 'hero' | 'compact';
+  /** Marks the box only, for a row that shows the error across its own width. */
+  isErrorTextHidden?: boolean;
 }
 
 const compactFont = { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22 };
@@ -27,6 +29,7 @@ export function FigureBox({
   variant,
   label,
   error,
+  isErrorTextHidden = false,
   hint,
   className,
   prefix = '',
@@ -42,7 +45,7 @@ export function FigureBox({
 
   return (
     <FieldFrame
-      error={error}
+      error={isErrorTextHidden ? undefined : error}
       hint={hint}
       className={joinClassNames(isHero ? 'items-center' : 'max-w-40 items-end', className)}
     >
