@@ -5806,10 +5806,14 @@ components:
       type: object
       required:
         - title
+        - isRanking
         - bars
       properties:
         title:
           type: string
+        isRanking:
+          type: boolean
+          description: The bars are names, largest first, and not dates.
         bars:
           type: array
           items:

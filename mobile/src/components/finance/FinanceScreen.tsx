@@ -25,7 +25,8 @@ export function FinanceScreen(): ReactElement {
   const date = params.date ?? today;
   const month = {
     cashier: getMonthOf(date),
-    debts: currentMonth,
+    // The Debts section covers all months, and so does its report.
+    debts: '',
     salaries: salaryMonth ?? currentMonth,
   }[section.value];
 

@@ -16,7 +16,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
-import { useDocumentShare } from '@/hooks/useDocumentShare';
+import { useDocumentShare } from '@/components/documents/useDocumentShare';
 import { useMoney } from '@/hooks/useMoney';
 import { usePortalStatement } from '@/hooks/usePortal';
 import { hasSeveralGroups } from '@/utils/statement';

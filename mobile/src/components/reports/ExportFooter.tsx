@@ -4,7 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 import type { DocumentFormat } from '@/api/schema';
 import { Banner, Button, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useReportExport, type ReportSelection } from '@/hooks/useReports';
+import type { ReportSelection } from '@/hooks/useReports';
+
+import { useReportExport } from './useReportExport';
 
 const formatLabels: Record<DocumentFormat, string> = { pdf: 'PDF', xlsx: 'Excel file' };
 

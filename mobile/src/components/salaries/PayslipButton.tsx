@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useDocumentShare } from '@/hooks/useDocumentShare';
+import { useDocumentShare } from '@/components/documents/useDocumentShare';
 
 interface PayslipButtonProps {
   membershipId: string;

@@ -20,7 +20,7 @@ import {
   SkeletonList,
   useDisclosure,
 } from '@/components/ui';
-import { useDocumentShare } from '@/hooks/useDocumentShare';
+import { useDocumentShare } from '@/components/documents/useDocumentShare';
 import { useStatement, useStudent } from '@/hooks/useStudents';
 import { hasSeveralGroups } from '@/utils/statement';
 
