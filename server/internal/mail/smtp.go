@@ -81,7 +81,16 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	encoded.SetBodyString(gomail.TypeTextPlain, message.Text)
 	encoded.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
 
-	if err := s.client.DialAndSendWithContext(ctx, encoded); err != nil {
+	// go-mail applies ctx only to connecting. An abandoned transfer ends by its own timeouts.
+	result := make(chan error, 1)
+	go func() { result <- s.client.DialAndSendWithContext(ctx, encoded) }()
+	var err error
+	select {
+	case err = <-result:
+	case <-ctx.Done():
+		err = ctx.Err()
+	}
+	if err != nil {
 		return fmt.Errorf("send through %s: %w", s.client.ServerAddr(), err)
 	}
 	return nil

@@ -1,6 +1,7 @@
 package mail_test
 
 import (
+	"context"
 	"io"
 	"mime"
 	"mime/multipart"
@@ -123,6 +124,16 @@ func TestSendTimesOutWhenTheServerStopsAnswering(t *testing.T) {
 	config.Timeout = 100 * time.Millisecond
 
 	assert.ErrorContains(t, sendMessage(t, config, testMessage), "timeout")
+}
+
+func TestSendReturnsAtTheDeadlineOfItsContext(t *testing.T) {
+	t.Parallel()
+	sender, err := mail.NewSMTPSender(startSMTPServer(t, map[string]string{"RCPT": noReply}).getConfig())
+	require.NoError(t, err)
+	ctx, cancel := context.WithTimeout(t.Context(), 200*time.Millisecond)
+	defer cancel()
+
+	assert.ErrorIs(t, sender.Send(ctx, testMessage), context.DeadlineExceeded)
 }
 
 func TestNewSMTPSenderRefusesAnInvalidConfig(t *testing.T) {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { Teacher } from '@/api/schema';
+import type { TeacherDetail } from '@/api/schema';
 import { EditorLoader } from '@/components/students/EditorLoader';
 import { FormScreen, MonthField, omitCachedData, useConfirm, useToast } from '@/components/ui';
 import { useApi } from '@/contexts/SessionContext';
@@ -21,14 +21,14 @@ const title = 'Edit teacher';
 export function EditTeacherScreen({ membershipId }: { membershipId: string }): ReactElement {
   return (
     <EditorLoader title={title} query={omitCachedData(useTeacher(membershipId))}>
-      {({ teacher }) => <EditTeacherForm initialTeacher={teacher} />}
+      {(detail) => <EditTeacherForm latestDetail={detail} />}
     </EditorLoader>
   );
 }
 
-function EditTeacherForm({ initialTeacher }: { initialTeacher: Teacher }): ReactElement {
+function EditTeacherForm({ latestDetail }: { latestDetail: TeacherDetail }): ReactElement {
   // A refetch must not replace the version that the edits are based on.
-  const [teacher] = useState(initialTeacher);
+  const [{ teacher, salaryPeriods }] = useState(latestDetail);
   const { currency } = useMoney();
   const today = useToday();
   const currentMonth = useCurrentMonth();
@@ -39,6 +39,7 @@ function EditTeacherForm({ initialTeacher }: { initialTeacher: Teacher }): React
     resolver: zodResolver(createTeacherSchema(currency)),
     defaultValues: getTeacherValues(teacher, currentMonth, currency),
   });
+  const hasPlannedTerms = salaryPeriods.some(({ fromMonth = '' }) => fromMonth > currentMonth);
   const { dirtyFields } = form.formState;
   const hasSalaryChange =
     Object.values(dirtyFields.salary ?? {}).includes(true) || dirtyFields.salaryFromMonth;
@@ -73,7 +74,11 @@ function EditTeacherForm({ initialTeacher }: { initialTeacher: Teacher }): React
         control={form.control}
         name="salaryFromMonth"
         label="Salary applies from"
-        hint="Earlier months stay as they were."
+        hint={
+          hasPlannedTerms
+            ? 'Earlier months stay as they were. The change planned for a later month is replaced.'
+            : 'Earlier months stay as they were.'
+        }
         today={today}
       />
     </FormScreen>

@@ -73,8 +73,19 @@ export function GroupReviewForm({ review, onConfirm }: GroupReviewFormProps): Re
           charges={memberCharges}
         />
       ))}
-      {query.isError && <Banner tone="danger" message={getErrorMessage(query.error)} />}
-      <Button label="Confirm and save" isLoading={query.isPlaceholderData} onPress={submit} />
+      {query.isError && (
+        <Banner
+          tone="danger"
+          message={getErrorMessage(query.error)}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+        />
+      )}
+      <Button
+        label="Confirm and save"
+        isLoading={query.isPlaceholderData}
+        disabled={query.isError}
+        onPress={submit}
+      />
     </>
   );
 }

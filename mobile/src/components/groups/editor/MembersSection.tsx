@@ -75,7 +75,16 @@ export function MembersSection({
             onPress={() => setOpenSheet(firstSheet)}
           />
         )}
-        {group && syllabus && <SyllabusRow groupId={group.id} syllabus={syllabus} />}
+        {group && syllabus ? (
+          <SyllabusRow groupId={group.id} syllabus={syllabus} />
+        ) : (
+          <ListRow
+            leading={<IconTile icon="list-outline" tone="neutral" />}
+            title="Syllabus"
+            titleColor="muted"
+            subtitle="Add topics once the group is saved"
+          />
+        )}
       </ListCard>
       <ListSheet
         isOpen={openSheet === 'members'}
