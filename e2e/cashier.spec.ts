@@ -129,5 +129,22 @@ test('a shared reminder names the debt and marks the row', async ({ page, app, s
   );
 
   expect(message.text).toContain('$90 is due for Adam Novak, for March');
-  await expect(getVisibleText(page, /Algebra\sReminded today/)).toBeVisible();
+  await expect(getVisibleText(page, /Reminded today\sAlgebra/)).toBeVisible();
+});
+
+test('a dashboard figure resets the period that the cashier was left on', async ({
+  page,
+  app,
+  server,
+}) => {
+  const course = await createBillingCourse(server);
+  await course.recordPayment(4000);
+  await app.signIn(course.admin, '/admin/finance');
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(page.getByRole('heading', { name: 'No payments on this day' })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: 'Today $40 · 1 payment' }).click();
+
+  await expect(page.getByLabel('Cash: $40', { exact: true })).toBeVisible();
 });

@@ -72,7 +72,7 @@ test('a paid month is reduced and refunded in one step', async ({ page, app, ser
   await app.signIn(course.admin, `/admin/payments/${payment.id}`);
 
   await chooseCorrection(page, /^Refund/);
-  await page.getByRole('textbox', { name: 'Reduce charge to' }).fill('60');
+  await page.getByRole('textbox', { name: 'Reduce to' }).fill('60');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Missed two weeks');
   await page.getByRole('button', { name: 'Save refund of $30' }).click();
 

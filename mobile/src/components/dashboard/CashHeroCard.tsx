@@ -15,43 +15,56 @@ interface CashHeroCardProps {
   date: string;
 }
 
+/** A longer amount takes the card's whole width, and the trend moves down a line. */
+const MAX_SHORT_AMOUNT_LENGTH = 9;
+
 export function CashHeroCard({ cash, date }: CashHeroCardProps): ReactElement {
   const { formatMoney } = useMoney();
   const trendSummary = cash.trend
     .map(({ month, amountMinor }) => `${formatMonthName(month)} ${formatMoney(amountMinor)}`)
     .join(', ');
+  const monthAmount = formatMoney(cash.monthMinor);
+  const isAmountShort = monthAmount.length <= MAX_SHORT_AMOUNT_LENGTH;
+  const trend = (
+    <Touchable
+      accessibilityLabel={`Charts. ${trendSummary}`}
+      onPress={() => router.push('/admin/insights')}
+    >
+      <SparkBars
+        values={cash.trend.map((month) => month.amountMinor)}
+        summary={trendSummary}
+        height={isAmountShort ? 62 : 44}
+      />
+    </Touchable>
+  );
+
   return (
     <Card variant="hero">
       <View>
-        <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <View className="flex-row items-end gap-3">
           <Touchable
-            className="max-w-full"
+            className="flex-1"
             onPress={() => router.navigate('/admin/finance?section=cashier&period=month')}
           >
             <Text variant="caption">Received in {formatMonthName(getMonthOf(date))}</Text>
-            <Text variant="display">{formatMoney(cash.monthMinor)}</Text>
+            <Text variant="display">{monthAmount}</Text>
           </Touchable>
-          <Touchable
-            accessibilityLabel={`Charts. ${trendSummary}`}
-            onPress={() => router.push('/admin/insights')}
-          >
-            <SparkBars
-              values={cash.trend.map((month) => month.amountMinor)}
-              summary={trendSummary}
-            />
-          </Touchable>
+          {isAmountShort && trend}
         </View>
-        <Touchable
-          className="-my-3 min-h-11 justify-center self-start"
-          onPress={() => router.navigate('/admin/finance?section=cashier&period=day')}
-        >
-          <Text variant="caption">
-            {joinDetails(
-              `Today ${formatMoney(cash.todayMinor)}`,
-              formatCount(cash.todayPaymentCount, 'payment'),
-            )}
-          </Text>
-        </Touchable>
+        <View className="flex-row items-center justify-between gap-3">
+          <Touchable
+            className="-my-3 min-h-11 shrink justify-center"
+            onPress={() => router.navigate('/admin/finance?section=cashier&period=day')}
+          >
+            <Text variant="caption">
+              {joinDetails(
+                `Today ${formatMoney(cash.todayMinor)}`,
+                formatCount(cash.todayPaymentCount, 'payment'),
+              )}
+            </Text>
+          </Touchable>
+          {!isAmountShort && trend}
+        </View>
       </View>
       <Button
         label="Take payment"

@@ -75,18 +75,22 @@ interface DebtorRowProps extends RemindProps {
   details: string;
 }
 
+/** Beside a longer amount, the avatar would leave the name no room on a narrow phone. */
+const MAX_AMOUNT_LENGTH_WITH_AVATAR = 9;
+
 function DebtorRow({ debt, details, onRemind }: DebtorRowProps): ReactElement {
   const { formatMoney } = useMoney();
   const { student, amountMinor, lastRemindedOn } = debt;
+  const amount = formatMoney(amountMinor);
   const lastReminder = describeLastReminder(lastRemindedOn, useToday());
   return (
     <View className="-mr-3 flex-row items-center">
       <View className="flex-1">
         <ListRow
-          leading={<Avatar name={student.name} />}
+          leading={amount.length <= MAX_AMOUNT_LENGTH_WITH_AVATAR && <Avatar name={student.name} />}
           title={student.name}
-          subtitle={lastReminder ? `${details}\n${lastReminder}` : details}
-          value={formatMoney(amountMinor)}
+          subtitle={lastReminder ? `${lastReminder}\n${details}` : details}
+          value={amount}
           valueColor="danger"
           onPress={() => router.push(`/admin/payments/new?studentId=${student.id}`)}
         />

@@ -6,22 +6,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { hasErrorCode } from '@/api/errors';
 import type { PaymentPreview } from '@/api/schema';
 import { LedgerChangedNotice } from '@/components/ledger/LedgerChangedNotice';
-import {
-  AmountField,
-  DateField,
-  FieldRow,
-  FormScreen,
-  SegmentedField,
-  TextField,
-  triggerHaptic,
-} from '@/components/ui';
+import { AmountField, FormScreen, triggerHaptic } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { CONNECTION_REQUIRED_MESSAGE } from '@/hooks/useIdempotentSave';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMoney } from '@/hooks/useMoney';
 import { usePaymentPreview, useRecordPayment } from '@/hooks/usePayments';
-import { paymentMethodOptions } from '@/utils/paymentMethods';
 
+import { CashDetailFields } from './CashDetailFields';
 import { FirstChargeField } from './FirstChargeField';
 import { PayerCard } from './PayerCard';
 import {
@@ -126,16 +118,10 @@ export function PaymentForm({
         currency={currency}
       />
       <QuickAmountChips form={form} duePreview={duePreview} />
-      <SegmentedField
+      <CashDetailFields
         control={control}
-        name="method"
-        label="Method"
-        options={paymentMethodOptions}
+        names={{ method: 'method', date: 'paidOn', note: 'note' }}
       />
-      <FieldRow>
-        <DateField control={control} name="paidOn" label="Date" today={today} maxDate={today} />
-        <TextField control={control} name="note" label="Note" placeholder="Optional" />
-      </FieldRow>
       {previewState.preview && (
         <FirstChargeField control={control} preview={previewState.preview} />
       )}

@@ -5,18 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { LedgerCharge, NamedReference } from '@/api/schema';
 import { LedgerChangePreview } from '@/components/ledger/LedgerChangePreview';
+import { CashDetailFields } from '@/components/payments/CashDetailFields';
 import { useEarlierSaveDialog } from '@/components/payments/useEarlierSaveDialog';
 import {
   AmountField,
   Avatar,
   Banner,
-  DateField,
-  FieldRow,
   FormScreen,
   ListCard,
   ListRow,
-  SegmentedField,
-  TextField,
   useToast,
 } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
@@ -25,7 +22,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMoney } from '@/hooks/useMoney';
 import { type RefundBody, useRefundChange } from '@/hooks/useRefunds';
 import { formatBalance } from '@/utils/balance';
-import { paymentMethodOptions } from '@/utils/paymentMethods';
 
 import {
   CREDIT_SOURCE,
@@ -125,16 +121,10 @@ export function RefundForm({
       {refundableMinor === 0 && (
         <Banner message="There is no credit to refund. Reduce a paid charge to free some: it settles unpaid charges first." />
       )}
-      <SegmentedField
+      <CashDetailFields
         control={control}
-        name="method"
-        label="Method"
-        options={paymentMethodOptions}
+        names={{ method: 'method', date: 'refundedOn', note: 'note' }}
       />
-      <FieldRow>
-        <DateField control={control} name="refundedOn" label="Date" today={today} maxDate={today} />
-        <TextField control={control} name="note" label="Note" placeholder="Optional" />
-      </FieldRow>
       {refundableMinor !== 0 && (
         <LedgerChangePreview change={change} effect={change.preview?.effect} />
       )}

@@ -50,9 +50,9 @@ export function RefundSourceFields({ form, paidCharges }: RefundSourceFieldsProp
           <AmountField
             control={control}
             name="adjustment.amountMinor"
-            label="Reduce charge to"
+            label="Reduce to"
             currency={currency}
-            hint={selectedCharge && `Now ${formatMoney(selectedCharge.amountMinor)}`}
+            hint={selectedCharge && `Charged ${formatMoney(selectedCharge.amountMinor)}`}
           />
           <TextField
             control={control}
