@@ -61,10 +61,11 @@ export function describeTimeToStart({ summary }: LessonDetail, now: Date): strin
   return elapsedMinutes < 0 ? `Starts in ${distance}` : `Due ${distance} ago`;
 }
 
-/** "In progress · 24 min". The time is left out once the lesson's day is over. */
+/** "In progress · 24 min", or "Not finished" once the lesson's day is over. */
 export function describeProgress(lesson: LessonDetail, now: Date): string {
   if (!lesson.startedAt || getStartWindowPhase(lesson, now) === 'closed') return 'Not finished';
-  return `In progress · ${Math.max(0, countMinutesSince(lesson.startedAt, now))} min`;
+  const elapsedMinutes = countMinutesSince(lesson.startedAt, now);
+  return elapsedMinutes > 0 ? `In progress · ${elapsedMinutes} min` : 'In progress';
 }
 
 export function suggestNextTopic(topics: readonly LessonTopic[]): LessonTopic | undefined {

@@ -109,7 +109,7 @@ test('shows why a start was refused, with Retry and Discard', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Start lesson' }));
 
-  expect(await screen.findByText('This lesson was cancelled.')).toBeVisible();
+  expect(await screen.findByText(/This lesson was cancelled/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Discard' })).toBeVisible();
 });

@@ -139,6 +139,7 @@ func TestCorrectingTheTeacherOfADoneLessonMovesItsCount(t *testing.T) {
 
 	assert.Equal(t, 0, f.countTaughtLessons(f.teacher))
 	assert.Equal(t, 1, f.countTaughtLessons(substitute))
+	f.RequireConsistentLedger()
 }
 
 func TestRecordedLessonCountsForTheChosenTeacher(t *testing.T) {

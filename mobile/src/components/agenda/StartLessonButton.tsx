@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { LessonDetail, LessonTopic } from '@/api/schema';
 import { Button, triggerHaptic } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLessonChanges } from '@/hooks/useLessonChanges';
 import { getStartWindowPhase } from '@/utils/lessons';
-
-/** Below this, a row's button leaves too little room for the group's name. */
-const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 interface StartLessonButtonProps extends Pick<
   ComponentProps<typeof Button>,
@@ -28,12 +25,11 @@ export function StartLessonButton({
 }: StartLessonButtonProps): ReactElement {
   const { summary } = lesson;
   const changes = useLessonChanges(summary);
-  const { width, fontScale } = useWindowDimensions();
-  const isCramped = appearance.size === 'small' && width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  const hasShortLabel = useIsNarrow() && appearance.size === 'small';
   return (
     <Button
       {...appearance}
-      label={isCramped ? 'Start' : 'Start lesson'}
+      label={hasShortLabel ? 'Start' : 'Start lesson'}
       accessibilityLabel={`Start lesson, ${summary.group.name} at ${summary.startTime}`}
       disabled={getStartWindowPhase(lesson, now) !== 'open'}
       onPress={() => {

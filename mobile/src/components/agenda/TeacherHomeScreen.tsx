@@ -6,6 +6,7 @@ import { InboxButton } from '@/components/notifications/InboxButton';
 import { Button, QueryView, Screen, SkeletonCard, SkeletonList, WeekStrip } from '@/components/ui';
 import { useLocalTime, useToday } from '@/hooks/useClock';
 import { useMembership } from '@/hooks/useCourse';
+import { useSyncStatus } from '@/hooks/useLessonQueue';
 import { useAgenda } from '@/hooks/useLessons';
 import { getGreeting } from '@/utils/agenda';
 import { getWeekStart, shiftDate } from '@/utils/calendar';
@@ -22,6 +23,7 @@ export function TeacherHomeScreen(): ReactElement {
   const [chosenDate, setChosenDate] = useState<string>();
   const date = chosenDate ?? today;
   const query = useAgenda(date);
+  const isSynced = useSyncStatus() === 'synced';
 
   const selectDate = (newDate: string): void =>
     setChosenDate(newDate === today ? undefined : newDate);
@@ -39,7 +41,7 @@ export function TeacherHomeScreen(): ReactElement {
       eyebrow={formatLongDate(today)}
       title={`${greeting}, ${getFirstName(displayName)}`}
       actions={<InboxButton />}
-      offlineMessage="You are offline. Lessons still work."
+      offlineMessage={isSynced ? 'You are offline. Lessons still work.' : null}
       onRefresh={query.refetch}
       toolbar={
         <WeekStrip

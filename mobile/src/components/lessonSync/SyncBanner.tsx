@@ -15,7 +15,9 @@ export function SyncBanner(): ReactElement | null {
       icon={isFailed ? 'alert-circle' : 'cloud-upload'}
       title="Pending sync"
       message={
-        isFailed ? 'Some lesson changes need your attention.' : 'Saved on this phone for now.'
+        isFailed
+          ? 'Some lesson changes need your attention.'
+          : 'Saved on this phone until you are connected.'
       }
       onPress={() => router.push('/staff/sync')}
     />

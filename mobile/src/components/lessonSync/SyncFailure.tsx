@@ -29,7 +29,11 @@ export function SyncFailure({ lessonId }: { lessonId: string }): ReactElement | 
 
   return (
     <View className="gap-2">
-      <Banner tone="danger" title={`Not saved: ${description}`} message={[...reasons].join('\n')} />
+      <Banner
+        tone="danger"
+        title="Changes not saved"
+        message={[...reasons, `Kept on this phone: ${description}.`].join('\n')}
+      />
       <View className="flex-row gap-2">
         <Button
           label="Discard"

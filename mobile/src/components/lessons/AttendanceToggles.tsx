@@ -26,7 +26,7 @@ export function AttendanceToggles({
   onChange,
 }: AttendanceTogglesProps): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" className="flex-row gap-1">
+    <View accessibilityRole="radiogroup" className="grow flex-row gap-1">
       {toggles.map(({ status, icon, selectedClassName }) => {
         const isSelected = status === value;
         return (
@@ -39,7 +39,7 @@ export function AttendanceToggles({
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? undefined : status)}
             className={joinClassNames(
-              'h-11 w-11 items-center justify-center rounded-tile',
+              'h-11 w-11 grow items-center justify-center rounded-tile',
               isSelected ? selectedClassName : 'bg-surface',
               disabled && !isSelected && 'opacity-30',
             )}

@@ -6,7 +6,6 @@ import { useToday } from '@/hooks/useClock';
 import { useGroupLessons } from '@/hooks/useSchedule';
 import { getMonthOf } from '@/utils/calendar';
 import { formatMonth, formatRelativeDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { LessonRowLayout } from './LessonRowLayout';
 import { LessonStateBadge } from './LessonStateBadge';
@@ -28,9 +27,9 @@ export function GroupLessonsScreen({ groupId }: { groupId: string }): ReactEleme
         <LessonRowLayout
           lesson={lesson}
           title={formatRelativeDate(lesson.date, today)}
-          subtitle={
-            joinDetails(describeAttendance(lesson), lesson.topicTitle) || lesson.teacher.name
-          }
+          subtitle={[describeAttendance(lesson) ?? lesson.teacher.name, lesson.topicTitle]
+            .filter(Boolean)
+            .join('\n')}
           trailing={<LessonStateBadge lesson={lesson} />}
         />
       )}

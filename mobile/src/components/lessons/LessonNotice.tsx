@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { useIsAdmin } from '@/hooks/useCourse';
 import { formatDate } from '@/utils/dates';
 import { getOpeningTime, getStartWindowPhase, isEditWindowOpen } from '@/utils/lessons';
+import { joinDetails } from '@/utils/text';
 
 type Notice = ComponentProps<typeof Banner>;
 
@@ -45,12 +46,18 @@ function selectNotice(lesson: LessonDetail, viewer: Viewer): Notice | undefined 
   }
 }
 
-function selectStartNotice(lesson: LessonDetail, { now, isAdmin }: Viewer): Notice | undefined {
+function selectStartNotice(
+  lesson: LessonDetail,
+  { now, today, isAdmin }: Viewer,
+): Notice | undefined {
   switch (getStartWindowPhase(lesson, now)) {
     case 'early':
       return {
         icon: 'time',
-        title: `Opens at ${getOpeningTime(lesson)}`,
+        title: joinDetails(
+          `Opens at ${getOpeningTime(lesson)}`,
+          lesson.summary.date !== today && formatDate(lesson.summary.date, today),
+        ),
         message: 'A lesson can be started from 30 minutes before it until the end of its day.',
       };
     case 'closed':

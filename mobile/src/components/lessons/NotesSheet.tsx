@@ -55,7 +55,6 @@ function NotesInput({ initialNotes, onChange }: NotesInputProps): ReactElement {
       placeholder="Homework, what to revisit, who needs help"
       value={text}
       multiline
-      autoFocus
       maxLength={MAX_NOTES_LENGTH}
       onChangeText={(newText) => {
         setText(newText);

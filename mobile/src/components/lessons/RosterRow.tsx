@@ -3,6 +3,7 @@ import { type TextInput, View } from 'react-native';
 
 import type { LessonStudent } from '@/api/schema';
 import { FieldError, Text } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { LessonChanges } from '@/hooks/useLessonChanges';
 
 import { AttendanceToggles } from './AttendanceToggles';
@@ -33,6 +34,7 @@ export const RosterRow = memo(function RosterRow({
   focusGradeInput,
 }: RosterRowProps): ReactElement {
   const [invalidText, setInvalidText] = useState<string>();
+  const isStacked = useIsNarrow();
 
   // Each keystroke is saved. Invalid text clears the grade, or "150" would leave 15 behind.
   function changeGradeText(text: string): void {
@@ -43,8 +45,8 @@ export const RosterRow = memo(function RosterRow({
 
   return (
     <View className="gap-1 py-3">
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Text variant="label" numberOfLines={3} className="min-w-[96px] flex-1">
+      <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-2'}>
+        <Text variant="label" numberOfLines={3} className={isStacked ? 'flex-none' : 'flex-1'}>
           {name}
         </Text>
         <View className="flex-row gap-2">

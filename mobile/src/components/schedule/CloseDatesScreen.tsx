@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -24,12 +24,16 @@ export function CloseDatesScreen(): ReactElement {
     resolver: zodResolver(schema),
     defaultValues: { title: '', firstDate: today, lastDate: today },
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [firstDate, lastDate] = useWatch({ control, name: ['firstDate', 'lastDate'] });
   const lessonCount = useLessonDays({ from: firstDate, to: lastDate }).data?.items.reduce(
     (total, day) => total + day.scheduledCount,
     0,
   );
+
+  useEffect(() => {
+    if (lastDate < firstDate) setValue('lastDate', firstDate);
+  }, [firstDate, lastDate, setValue]);
 
   async function closeDates(body: z.output<typeof schema>): Promise<void> {
     const { cancelledLessonCount } = await creation.mutateAsync({ body });
@@ -61,7 +65,7 @@ export function CloseDatesScreen(): ReactElement {
               ? `Cancels ${formatCount(lessonCount, 'lesson')}`
               : 'No lessons are scheduled yet'
           }
-          message="No weekly lesson takes place on these days. Fees don't change, and you can reopen the dates later."
+          message="Teachers, students and parents are told. Fees don't change, and you can reopen the dates later."
         />
       )}
     </FormScreen>

@@ -15,8 +15,8 @@ export function OverdueLessonsScreen(): ReactElement {
       header={
         Boolean(lessons?.length) && (
           <Text color="muted">
-            These don’t count in attendance or salaries yet. Open each one to finish, record or
-            cancel it.
+            These don’t count in attendance or salaries yet. Open one to finish, record or cancel
+            it.
           </Text>
         )
       }
