@@ -15,9 +15,7 @@ export function SyncBanner(): ReactElement | null {
       icon={isFailed ? 'alert-circle' : 'cloud-upload'}
       title="Pending sync"
       message={
-        isFailed
-          ? 'Some lesson changes need your attention.'
-          : 'Saved on this phone until you are connected.'
+        isFailed ? 'Some lesson changes need your attention.' : 'Saved on this phone for now.'
       }
       onPress={() => router.push('/staff/sync')}
     />

@@ -9,6 +9,8 @@ interface AttendanceTogglesProps {
   studentName: string;
   value?: AttendanceStatus;
   disabled: boolean;
+  /** Fills the row. In Yoga a growing child also widens a parent that should fit its content. */
+  isStretched: boolean;
   /** Receives undefined when the selected toggle is tapped again. */
   onChange: (status: AttendanceStatus | undefined) => void;
 }
@@ -23,10 +25,14 @@ export function AttendanceToggles({
   studentName,
   value,
   disabled,
+  isStretched,
   onChange,
 }: AttendanceTogglesProps): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" className="grow flex-row gap-1">
+    <View
+      accessibilityRole="radiogroup"
+      className={joinClassNames('flex-row gap-1', isStretched && 'grow')}
+    >
       {toggles.map(({ status, icon, selectedClassName }) => {
         const isSelected = status === value;
         return (
@@ -39,7 +45,8 @@ export function AttendanceToggles({
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? undefined : status)}
             className={joinClassNames(
-              'h-11 w-11 grow items-center justify-center rounded-tile',
+              'h-11 w-11 items-center justify-center rounded-tile',
+              isStretched && 'grow',
               isSelected ? selectedClassName : 'bg-surface',
               disabled && !isSelected && 'opacity-30',
             )}

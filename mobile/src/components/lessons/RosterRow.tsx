@@ -53,6 +53,7 @@ export const RosterRow = memo(function RosterRow({
           <AttendanceToggles
             studentName={name}
             value={status}
+            isStretched={isStacked}
             disabled={!isEditable}
             onChange={(newStatus) => changes.setStatus(id, newStatus)}
           />
