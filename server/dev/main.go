@@ -75,7 +75,7 @@ func run() (err error) {
 	}
 
 	served := *application
-	served.Handler = routes.newHandler()
+	served.Handler, served.Jobs = routes.newHandler(), routes.listJobs()
 	if !*shouldRunJobs {
 		served.Jobs = nil
 	}

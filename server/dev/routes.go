@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"net/http"
+	"sync"
 	"time"
 
 	"classtally/server/dev/demo"
@@ -19,6 +20,9 @@ type devRoutes struct {
 	db          *database.DB
 	application *app.App
 	standIns    *standin.Services
+	// resetMutex keeps jobs from running during a reset, where they would charge the half-seeded
+	// course at the server's time instead of the replay's.
+	resetMutex sync.RWMutex
 }
 
 func (d *devRoutes) newHandler() http.Handler {
@@ -57,6 +61,8 @@ func (d *devRoutes) resetDatabase(request *http.Request) (any, error) {
 	if err := json.NewDecoder(request.Body).Decode(&body); err != nil {
 		return nil, err
 	}
+	d.resetMutex.Lock()
+	defer d.resetMutex.Unlock()
 	if err := devdb.DeleteAllRecords(request.Context(), d.db); err != nil {
 		return nil, err
 	}
@@ -81,7 +87,22 @@ func (d *devRoutes) setClock(request *http.Request) (any, error) {
 }
 
 func (d *devRoutes) runJobs(request *http.Request) (any, error) {
-	return clockResponse{Now: d.standIns.Clock.Now()}, job.RunOnce(request.Context(), d.application.Jobs)
+	return clockResponse{Now: d.standIns.Clock.Now()}, job.RunOnce(request.Context(), d.listJobs())
+}
+
+// listJobs returns the application's jobs, each of which waits for a reset to end.
+func (d *devRoutes) listJobs() []job.Job {
+	var jobs []job.Job
+	for _, original := range d.application.Jobs {
+		guarded := original
+		guarded.Run = func(ctx context.Context) error {
+			d.resetMutex.RLock()
+			defer d.resetMutex.RUnlock()
+			return original.Run(ctx)
+		}
+		jobs = append(jobs, guarded)
+	}
+	return jobs
 }
 
 func (d *devRoutes) seedIfEmpty(ctx context.Context) error {

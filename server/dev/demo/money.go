@@ -13,7 +13,7 @@ import (
 
 const (
 	// Students pay on one of the month's first paymentDayCount days.
-	paymentDayCount = 15
+	paymentDayCount = 18
 	advanceDay      = 9
 	payoutDay       = 3
 )
