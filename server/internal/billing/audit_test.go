@@ -12,10 +12,10 @@ import (
 	"classtally/server/internal/audit"
 )
 
-// getAuditedChange returns the change with label in the student's only audit entry of action.
+// getAuditedChange returns the change with label in the only audit entry of action.
 func (f *fixture) getAuditedChange(action, label string) audit.Change {
 	f.t.Helper()
-	changes := apitest.QueryValue[[]audit.Change](f.Server, `SELECT changes FROM audit_logs WHERE action = $1 AND student_id = $2`, action, f.studentID)
+	changes := apitest.QueryValue[[]audit.Change](f.Server, `SELECT changes FROM audit_logs WHERE action = $1`, action)
 	index := slices.IndexFunc(changes, func(change audit.Change) bool { return change.Label == label })
 	require.GreaterOrEqual(f.t, index, 0, "%s has no change with label %q", action, label)
 	return changes[index]
@@ -62,4 +62,39 @@ func TestAmountTypedForAFutureLastMonthIsAudited(t *testing.T) {
 
 	expected := audit.Change{Label: "Last month", Before: audit.Text("Prorated"), After: audit.Amount(0)}
 	assert.Equal(t, expected, f.getAuditedChange("enrollment.end", "Last month"))
+}
+
+func TestFeeChangeAuditsWhatTheGroupIsCharged(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	groupID := f.createGroup(9000, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+	f.Enroll(f.CreateStudent("Other Student"), groupID, "2027-03-01")
+
+	f.changeGroup(groupID, 12000, 10000, api.ChangeTimingThisMonth)
+
+	expected := audit.Change{Label: "Charged for March 2027", Before: audit.Amount(18000), After: audit.Amount(24000)}
+	assert.Equal(t, expected, f.getAuditedChange("group.update", expected.Label))
+}
+
+func TestArchivingAGroupAuditsWhatItIsCharged(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	groupID := f.createGroup(3100, 10000)
+	f.Enroll(f.studentID, groupID, "2027-03-01")
+
+	f.archiveGroup(groupID)
+
+	expected := audit.Change{Label: "Charged for March 2027", Before: audit.Amount(3100), After: audit.Amount(100)}
+	assert.Equal(t, expected, f.getAuditedChange("group.archive", expected.Label))
+}
+
+func TestSplitEditThatKeepsEveryLineIsAuditedAsManual(t *testing.T) {
+	t.Parallel()
+	f, payment := createPaidMonth(t)
+
+	f.Admin.Put(buildPath("payments", payment.ID, "split"), api.PaymentSplitInput{Splits: f.buildSplit(6300, 2700)}).RequireSuccess()
+
+	expected := audit.Change{Label: "Split", Before: audit.Text("Automatic"), After: audit.Text("Manual")}
+	assert.Equal(t, expected, f.getAuditedChange("payment.editSplit", "Split"))
 }

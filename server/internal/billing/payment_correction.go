@@ -90,6 +90,9 @@ func (l *Ledger) replaceSplit(ctx context.Context, payment store.Payment, inputs
 	if err != nil {
 		return err
 	}
+	if !payment.IsSplitManual {
+		changes = append(changes, audit.Change{Label: "Split", Before: audit.Text("Automatic"), After: audit.Text("Manual")})
+	}
 
 	if err := l.deactivateSplit(ctx, payment.ID); err != nil {
 		return err

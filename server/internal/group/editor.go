@@ -19,7 +19,6 @@ import (
 type editor struct {
 	queries  *store.Queries
 	ledger   *billing.Ledger
-	admin    access.Member
 	courseID uuid.UUID
 	now      time.Time
 	today    calendar.Date
@@ -38,15 +37,14 @@ func (s *Service) runEditor(ctx context.Context, isDryRun bool, edit func(editor
 			return err
 		}
 		return edit(editor{
-			queries: queries, ledger: ledger, admin: admin, courseID: admin.Course.ID, now: now, today: admin.Course.DateOf(now),
+			queries: queries, ledger: ledger, courseID: admin.Course.ID, now: now, today: admin.Course.DateOf(now),
 		})
 	})
 }
 
+// recordAudit follows the change to the ledger, and precedes its Finish.
 func (e editor) recordAudit(ctx context.Context, groupID uuid.UUID, action, summary string, changes ...audit.Change) error {
-	return audit.Record(ctx, e.queries, audit.Entry{
-		CourseID: e.courseID, ActorID: &e.admin.ID, GroupID: &groupID, Time: e.now, Action: action, Summary: summary, Changes: changes,
-	})
+	return e.ledger.AddGroupAuditEntry(ctx, groupID, audit.Entry{Action: action, Summary: summary, Changes: changes})
 }
 
 // publishChange also tells formerTeacherIDs, whom the group's own event may no longer reach.

@@ -130,3 +130,12 @@ func TestSubtractOmitsEqualEntries(t *testing.T) {
 	actual := money.Split{algebraOfA: 90, englishOfB: 30}.Subtract(money.Split{algebraOfA: 90, englishOfA: 30})
 	assert.Equal(t, money.Split{englishOfA: -30, englishOfB: 30}, actual)
 }
+
+func TestReductionTakesOnlyFromEntriesAboveTheTarget(t *testing.T) {
+	t.Parallel()
+	first, second := money.SplitKey{GroupID: uuid.UUID{1}}, money.SplitKey{GroupID: uuid.UUID{2}}
+
+	actual := money.Split{first: 180}.ComputeReduction(money.Split{first: 90, second: 60})
+
+	assert.Equal(t, money.Split{first: -30}, actual)
+}

@@ -6,11 +6,8 @@ import (
 	"github.com/google/uuid"
 
 	"classtally/server/internal/audit"
-	"classtally/server/internal/realtime"
+	"classtally/server/internal/database/store"
 )
-
-// maxEventCount is the number of events of one topic above which one course-wide event replaces them.
-const maxEventCount = 40
 
 // auditMonthLayout formats a month in the summary of an audit entry.
 const auditMonthLayout = "January 2006"
@@ -18,6 +15,25 @@ const auditMonthLayout = "January 2006"
 // AddAuditEntry queues entry for Finish, which adds the course, actor, time and balance.
 func (l *Ledger) AddAuditEntry(entry audit.Entry) {
 	l.pending.auditEntries = append(l.pending.auditEntries, entry)
+}
+
+// AddGroupAuditEntry queues entry for a group, with what the changes since Begin did to the total of
+// that group's charges for this month.
+func (l *Ledger) AddGroupAuditEntry(ctx context.Context, groupID uuid.UUID, entry audit.Entry) error {
+	entry.GroupID = &groupID
+	month := l.today.Month()
+	if changeMinor := l.pending.totals.groups[monthKey[uuid.UUID]{groupID, month}].chargedMinor; changeMinor != 0 {
+		before, err := l.queries.GetGroupMonthTotals(ctx, store.GetGroupMonthTotalsParams{CourseID: l.course.ID, GroupID: groupID, Month: month})
+		if err != nil {
+			return err
+		}
+		entry.Changes = append(entry.Changes, audit.Change{
+			Label:  "Charged for " + month.Format(auditMonthLayout),
+			Before: audit.Amount(before.ChargedMinor), After: audit.Amount(before.ChargedMinor + changeMinor),
+		})
+	}
+	l.AddAuditEntry(entry)
+	return nil
 }
 
 // saveAuditEntries puts each student's change of balance on their last entry.
@@ -39,33 +55,4 @@ func (l *Ledger) saveAuditEntries(ctx context.Context, balances map[uuid.UUID]in
 		}
 	}
 	return nil
-}
-
-func (l *Ledger) publishEvents(ctx context.Context) error {
-	eventsByTopic := map[realtime.Topic][]realtime.Event{}
-	addEvent := func(event realtime.Event) {
-		event.CourseID = l.course.ID
-		eventsByTopic[event.Topic] = append(eventsByTopic[event.Topic], event)
-	}
-	for studentID := range l.pending.totals.balances {
-		addEvent(realtime.Event{Topic: realtime.TopicLedger, StudentID: &studentID})
-	}
-	for key := range l.pending.totals.teachers {
-		addEvent(realtime.Event{Topic: realtime.TopicSalaries, MembershipID: &key.owner})
-	}
-	for _, enrollment := range l.pending.rosterChanges {
-		addEvent(realtime.Event{Topic: realtime.TopicRoster, StudentID: &enrollment.StudentID, GroupID: &enrollment.GroupID})
-	}
-
-	var events []realtime.Event
-	for topic, topicEvents := range eventsByTopic {
-		if len(topicEvents) > maxEventCount {
-			topicEvents = []realtime.Event{{CourseID: l.course.ID, Topic: topic}}
-		}
-		events = append(events, topicEvents...)
-	}
-	if len(events) == 0 {
-		return nil
-	}
-	return realtime.Publish(ctx, l.queries, events...)
 }
