@@ -35,6 +35,15 @@ test('offline, the cashier asks to connect', async () => {
   expect(await screen.findByText('Connect to record payments')).toBeOnTheScreen();
 });
 
+test('after a server error, the cashier asks to connect', async () => {
+  const server = new InMemoryServer();
+  server.fail('get', '/payments', { status: 503, code: 'unavailable', title: 'Try later' });
+
+  await renderScreen(<FinanceScreen />, { server });
+
+  expect(await screen.findByText('Connect to record payments')).toBeOnTheScreen();
+});
+
 test('the export button opens the report of the section and month on screen', async () => {
   const params = { section: 'cashier', period: 'month', date: '2027-01-31' };
   const { getPath } = await renderScreen(<FinanceScreen />, { params });

@@ -11,6 +11,7 @@ import {
   useDisclosure,
 } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
+import { CONNECTION_REQUIRED_MESSAGE } from '@/hooks/useIdempotentSave';
 import { useCashEntries } from '@/hooks/usePayments';
 import { getMonthOf } from '@/utils/calendar';
 import { formatMonth, formatRelativeDate } from '@/utils/dates';
@@ -36,6 +37,7 @@ export function CashierSection({ period, onPeriodChange }: CashierSectionProps):
     <>
       <CardList
         query={query}
+        unreachableTitle={CONNECTION_REQUIRED_MESSAGE}
         items={flattenPages(query.data)}
         keyExtractor={(entry) => entry.id}
         renderItem={(entry) => <CashEntryRow entry={entry} />}

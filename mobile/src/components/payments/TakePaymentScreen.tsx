@@ -87,7 +87,11 @@ function PaymentPlaceholder({ query }: { query: QueryState }): ReactElement {
   return (
     <PaymentFrame>
       {query.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
+        <ErrorState
+          error={query.error}
+          onRetry={query.refetch}
+          unreachableTitle={CONNECTION_REQUIRED_MESSAGE}
+        />
       ) : (
         [64, 150, 110, 190].map((height) => <SkeletonCard key={height} height={height} />)
       )}

@@ -12,6 +12,7 @@ import {
   StatRow,
 } from '@/components/ui';
 import { useCurrentMonth } from '@/hooks/useClock';
+import { CONNECTION_REQUIRED_MESSAGE } from '@/hooks/useIdempotentSave';
 import { useMoney } from '@/hooks/useMoney';
 import { useSalaries } from '@/hooks/useSalaries';
 import { formatCount } from '@/utils/text';
@@ -30,6 +31,7 @@ export function SalariesSection({ month, onMonthChange }: SalariesSectionProps):
   return (
     <CardList
       query={query}
+      unreachableTitle={CONNECTION_REQUIRED_MESSAGE}
       items={query.data?.items}
       keyExtractor={(salary) => salary.teacher.id}
       renderItem={(salary) => <SalaryCard salary={salary} />}

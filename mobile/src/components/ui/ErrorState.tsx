@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, isUnreachable } from '@/api/errors';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { EmptyState } from './EmptyState';
@@ -10,12 +10,15 @@ interface ErrorStateProps {
   onRetry: () => unknown;
   /** Replaces the title while the device is offline. */
   offlineMessage?: string;
+  /** Replaces the title after a timeout or 5xx on a device that is online. */
+  unreachableTitle?: string;
 }
 
 export function ErrorState({
   error,
   onRetry,
   offlineMessage = 'Not available offline',
+  unreachableTitle,
 }: ErrorStateProps): ReactElement {
   const isOnline = useIsOnline();
   const action = { label: 'Retry', icon: 'refresh', onPress: () => void onRetry() } as const;
@@ -23,7 +26,7 @@ export function ErrorState({
     <EmptyState
       icon="alert-circle"
       tone="danger"
-      title="This didn't load"
+      title={(isUnreachable(error) && unreachableTitle) || "This didn't load"}
       message={getErrorMessage(error)}
       action={action}
     />

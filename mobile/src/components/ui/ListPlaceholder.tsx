@@ -9,6 +9,7 @@ export interface ListPlaceholderProps {
   skeleton?: ReactNode;
   empty?: ReactNode;
   offlineMessage?: string;
+  unreachableTitle?: string;
 }
 
 /** What a list shows while it has no rows: its error, its skeleton or its empty state. */
@@ -17,10 +18,16 @@ export function ListPlaceholder({
   skeleton = <SkeletonList rowCount={7} />,
   empty,
   offlineMessage,
+  unreachableTitle,
 }: ListPlaceholderProps): ReactElement {
   if (query && hasBlockingError(query)) {
     return (
-      <ErrorState error={query.error} onRetry={query.refetch} offlineMessage={offlineMessage} />
+      <ErrorState
+        error={query.error}
+        onRetry={query.refetch}
+        offlineMessage={offlineMessage}
+        unreachableTitle={unreachableTitle}
+      />
     );
   }
   return <>{query && query.data === undefined ? skeleton : empty}</>;
