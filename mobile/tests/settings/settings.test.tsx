@@ -18,15 +18,15 @@ test('choosing a lead time saves it', async () => {
   );
 });
 
-test('a failed save is reported and the switch returns to the saved value', async () => {
+test('a failed save is reported and reminders stay on', async () => {
   const server = createNotificationServer();
   server.fail('put', '/notification-preferences', { status: 500, code: 'x', title: 'Not saved' });
   await renderScreen(<SettingsScreen />, { server });
 
-  fireEvent(await screen.findByLabelText('Schedule changes'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Lesson reminders'), 'valueChange', false);
 
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByLabelText('Schedule changes')).toBeChecked());
+  expect(await screen.findByText('How long before')).toBeOnTheScreen();
 });
 
 test('a denied permission shows a banner that opens the system settings', async () => {
