@@ -27,9 +27,14 @@ async function buildServer(): Promise<void> {
   });
 }
 
-/** A development bundle reports React's warnings, which fail the tests. */
+/** A development bundle reports React's warnings. Minified component names would cause one. */
 async function exportPreview(): Promise<void> {
-  const exportArguments = ['--platform', 'web', '--dev', '--output-dir', previewDirectory];
+  const exportArguments = [
+    '--platform=web',
+    '--dev',
+    '--no-minify',
+    `--output-dir=${previewDirectory}`,
+  ];
   await runCommand('npx', ['expo', 'export', ...exportArguments], {
     cwd: path.join(rootDirectory, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1' },
