@@ -6,6 +6,12 @@ import { StudentCodesSection } from '@/components/codes/StudentCodesSection';
 import { createTestUuid, InMemoryServer, renderScreen, TEST_TODAY, testChildren } from '../support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+// expo-linking reads the app's schemes from its manifest, which Jest does not have.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'classtally' } },
+}));
 
 const [student] = testChildren;
 const code = { id: createTestUuid(1), kind: 'student' as const, students: [student] };
@@ -15,6 +21,7 @@ function createServer(): InMemoryServer {
   const summary = { ...code, suffix: '45', createdOn: '2027-03-01', lastUsedOn: TEST_TODAY };
   server.respond('get', '/codes', { items: [summary] });
   server.respond('post', '/codes', { ...code, code: 'ABCD2345' });
+  server.handle('post', '/codes/{id}/revoke', () => new Response(null, { status: 204 }));
   return server;
 }
 
@@ -51,7 +58,7 @@ test('Share sends the code with a link that fills it in', async () => {
   await pressButton('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/Adam Novak: ABCD-2345\n.*code\?code=ABCD2345$/),
+    expect.stringMatching(/Adam Novak: ABCD-2345\n.* classtally:\/\/code\?code=ABCD2345$/),
   );
 });
 

@@ -36,11 +36,7 @@ export function IssuedCodeSheet({
       >
         <CodeCells code={issued.code} />
       </View>
-      <Banner
-        tone="accent"
-        icon="eye-off-outline"
-        message="Copy or share it now. It is shown only once."
-      />
+      <Banner tone="accent" icon="eye-off-outline" message="Shown only once. Share it now." />
       <CopyShareButtons textToCopy={issued.code} onShare={() => shareCode(issued)} />
     </Sheet>
   );

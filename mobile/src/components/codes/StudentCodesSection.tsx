@@ -53,8 +53,8 @@ export function StudentCodesSection({
     <>
       <Card>
         <Text variant="caption">
-          A code lets {getFirstName(studentName)} or a parent see lessons, grades and the balance.
-          They cannot change anything.
+          With a code, {getFirstName(studentName)} or a parent can view lessons, grades and the
+          balance.
         </Text>
         <Button
           label="Generate student code"

@@ -41,13 +41,15 @@ export function FigureBox({
   const isHero = variant === 'hero';
   const visibleText = inputProps.value || placeholder;
   const font = isHero ? getHeroFont(`${prefix}${visibleText}${suffix}`.length) : compactFont;
+  // A narrow error message leaves room for the row's title.
+  const compactClassName = error ? 'max-w-28 items-end' : 'max-w-40 items-end';
   const textProps = { style: font, maxFontSizeMultiplier: isHero ? 1 : 1.5, numberOfLines: 1 };
 
   return (
     <FieldFrame
       error={isErrorTextHidden ? undefined : error}
       hint={hint}
-      className={joinClassNames(isHero ? 'items-center' : 'max-w-40 items-end', className)}
+      className={joinClassNames(isHero ? 'items-center' : compactClassName, className)}
     >
       <Pressable
         accessible={false}
