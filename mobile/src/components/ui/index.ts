@@ -63,7 +63,6 @@ export * from './form/PickerBox';
 export * from './form/RadioField';
 export * from './form/SegmentedField';
 export * from './form/SelectField';
-export * from './form/SwitchField';
 export * from './form/TextBox';
 export * from './form/TextField';
 export * from './form/TimeField';

@@ -10,7 +10,6 @@ import { joinClassNames } from '@/utils/text';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { Legend, type LegendItem } from './Legend';
 
 export interface HeatmapDay {
   date: string;
@@ -25,7 +24,6 @@ interface CalendarHeatmapProps {
   month: string;
   days: readonly HeatmapDay[];
   today?: string;
-  legend?: readonly LegendItem[];
 }
 
 interface DayCellProps {
@@ -61,36 +59,28 @@ function DayCell({ date, day, isToday }: DayCellProps): ReactElement {
   );
 }
 
-export function CalendarHeatmap({
-  month,
-  days,
-  today,
-  legend,
-}: CalendarHeatmapProps): ReactElement {
+export function CalendarHeatmap({ month, days, today }: CalendarHeatmapProps): ReactElement {
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   return (
-    <View className="gap-3">
-      <View className="gap-1.5">
-        <View aria-hidden className="flex-row gap-1.5">
-          {weekdays.map((weekday) => (
-            <Text key={weekday} variant="micro" color="muted" align="center" className="flex-1">
-              {formatShortWeekday(weekday).charAt(0)}
-            </Text>
-          ))}
-        </View>
-        {getMonthWeeks(month).map((week) => (
-          <View key={week[0]} className="flex-row gap-1.5">
-            {week.map((date) => (
-              <View key={date} className="flex-1">
-                {getMonthOf(date) === month && (
-                  <DayCell date={date} day={daysByDate.get(date)} isToday={date === today} />
-                )}
-              </View>
-            ))}
-          </View>
+    <View className="gap-1.5">
+      <View aria-hidden className="flex-row gap-1.5">
+        {weekdays.map((weekday) => (
+          <Text key={weekday} variant="micro" color="muted" align="center" className="flex-1">
+            {formatShortWeekday(weekday).charAt(0)}
+          </Text>
         ))}
       </View>
-      {legend && <Legend items={legend} />}
+      {getMonthWeeks(month).map((week) => (
+        <View key={week[0]} className="flex-row gap-1.5">
+          {week.map((date) => (
+            <View key={date} className="flex-1">
+              {getMonthOf(date) === month && (
+                <DayCell date={date} day={daysByDate.get(date)} isToday={date === today} />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
