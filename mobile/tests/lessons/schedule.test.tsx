@@ -46,5 +46,7 @@ test('moves a lesson onto a booked teacher only after a confirmation', async () 
   fireEvent.press(await screen.findByRole('button', { name: 'Move lesson' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Book anyway' }));
 
-  expect(await screen.findByText('Lesson moved')).toBeVisible();
+  await screen.findByText('Lesson moved');
+  const requests = server.getRequests('post', '/lessons/{id}/move');
+  expect(requests.map(({ body }) => body.allowsDoubleBooking)).toEqual([false, true]);
 });
