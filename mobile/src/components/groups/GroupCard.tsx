@@ -20,21 +20,22 @@ export function GroupCard({ group, fee, onPress }: GroupCardProps): ReactElement
       <View className="flex-row items-center gap-3">
         <Avatar name={group.name} size={44} shape="tile" />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {group.name}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="strong" numberOfLines={2} className="shrink grow">
+              {group.name}
+            </Text>
+            {fee !== undefined && (
+              <Text variant="strong">
+                {fee}
+                <Text variant="caption"> /month</Text>
+              </Text>
+            )}
+          </View>
           <Text variant="caption" numberOfLines={2}>
             {joinDetails(group.subject, formatCount(group.studentCount, 'student'))}
           </Text>
         </View>
-        {fee === undefined ? (
-          <Icon name="chevron-forward" size={18} color="muted" />
-        ) : (
-          <View className="items-end">
-            <Text variant="strong">{fee}</Text>
-            <Text variant="caption">a month</Text>
-          </View>
-        )}
+        {fee === undefined && <Icon name="chevron-forward" size={18} color="muted" />}
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1.5 border-t border-divider pt-3">
         <GroupFact

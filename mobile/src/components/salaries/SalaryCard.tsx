@@ -33,9 +33,12 @@ export function SalaryCard({ salary }: { salary: Salary }): ReactElement {
         <View className="flex-row items-center gap-3">
           <Avatar name={teacher.name} />
           <View className="flex-1">
-            <Text variant="label" numberOfLines={2}>
-              {teacher.name}
-            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-3">
+              <Text variant="label" numberOfLines={2} className="shrink grow">
+                {teacher.name}
+              </Text>
+              <Text variant="section">{formatMoney(salary.earnedMinor)}</Text>
+            </View>
             <Text variant="caption">
               {joinDetails(
                 !salary.isActive && 'Deactivated',
@@ -43,7 +46,6 @@ export function SalaryCard({ salary }: { salary: Salary }): ReactElement {
               )}
             </Text>
           </View>
-          <Text variant="section">{formatMoney(salary.earnedMinor)}</Text>
         </View>
         <ProgressBar fraction={getPaidFraction(salary)} label="Paid out" />
       </Touchable>

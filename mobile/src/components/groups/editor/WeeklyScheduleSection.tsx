@@ -62,7 +62,7 @@ export function WeeklyScheduleSection({ form }: { form: GroupForm }): ReactEleme
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={editedPattern ? 'Edit time' : 'Add time'}
-        subtitle="Choose every day that has this time"
+        subtitle="Choose one or more days"
       >
         <SlotPatternForm
           pattern={editedPattern}
