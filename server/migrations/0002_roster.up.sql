@@ -121,6 +121,9 @@ CREATE TABLE frozen_months (
     course_id     uuid NOT NULL,
     enrollment_id uuid NOT NULL,
     month         date NOT NULL CHECK (extract(day FROM month) = 1),
+    -- Set once the month has begun within the enrollment's dates. The freeze then holds even if those
+    -- dates are corrected, so that debt stays carried until it is paid or the freeze is removed.
+    has_begun     boolean NOT NULL DEFAULT false,
     created_at    timestamptz NOT NULL,
     PRIMARY KEY (enrollment_id, month),
     FOREIGN KEY (course_id, enrollment_id) REFERENCES enrollments (course_id, id) ON DELETE CASCADE

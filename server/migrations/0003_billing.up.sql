@@ -277,14 +277,16 @@ CREATE TABLE cash_month_totals (
     PRIMARY KEY (course_id, month, method)
 );
 
--- The frozen months that an enrollment's dates cover. Any other frozen month has no effect.
+-- The frozen months that have begun or that an enrollment's dates cover. Any other frozen month has no effect.
 CREATE VIEW effective_frozen_months AS
 SELECT frozen_months.course_id, enrollments.student_id, enrollments.group_id,
        frozen_months.enrollment_id, frozen_months.month
 FROM frozen_months
 JOIN enrollments ON enrollments.id = frozen_months.enrollment_id
-WHERE enrollments.start_date < frozen_months.month + interval '1 month'
-  AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(frozen_months.month, enrollments.start_date));
+WHERE frozen_months.has_begun OR (
+    enrollments.start_date < frozen_months.month + interval '1 month'
+    AND (enrollments.end_date IS NULL OR enrollments.end_date >= greatest(frozen_months.month, enrollments.start_date))
+);
 
 -- Defines charges.carried_from_frozen for an unpaid charge: a later month that has begun is frozen,
 -- and the student did not keep attending the charge's group in that month.

@@ -65,6 +65,43 @@ func TestDebtStaysCarriedUntilItIsPaid(t *testing.T) {
 	assert.Equal(t, amounts{"2027-03": 1000}, f.getCarried())
 }
 
+func (f *fixture) endOnlyEnrollment(endDate string) {
+	enrollmentID := apitest.QueryValue[uuid.UUID](f.Server, "SELECT id FROM enrollments")
+	f.postCorrection("enrollments", enrollmentID, "end", apitest.JSON{"endDate": endDate})
+}
+
+func TestDebtStaysCarriedWhenTheStudentNeverReturns(t *testing.T) {
+	t.Parallel()
+	f, _ := createCarriedDebt(t)
+
+	f.endOnlyEnrollment("2027-03-31")
+
+	assert.Equal(t, amounts{"2027-03": 9000}, f.getCarried())
+}
+
+func TestFreezeOfADepartedStudentCanBeRemoved(t *testing.T) {
+	t.Parallel()
+	f, _ := createCarriedDebt(t)
+	f.endOnlyEnrollment("2027-03-31")
+
+	f.unfreezeMonth("2027-04")
+
+	assert.Equal(t, amounts{"2027-03": 9000}, f.getUnpaid())
+	assert.Empty(t, f.getCarried())
+}
+
+func TestLeavingBeforeAFrozenMonthBeginsCarriesNothing(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.enrollInNewGroup(9000, 10000)
+	f.FreezeMonth(f.studentID, "2027-04")
+	f.endOnlyEnrollment("2027-03-31")
+
+	f.advanceTo("2027-04-01")
+
+	assert.Empty(t, f.getCarried())
+}
+
 func TestVoidCarriesThePaidDebtAgain(t *testing.T) {
 	t.Parallel()
 	f, _ := createCarriedDebt(t)

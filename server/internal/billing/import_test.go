@@ -1,13 +1,17 @@
 package billing_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"classtally/server/api"
 	"classtally/server/internal/access"
+	"classtally/server/internal/apitest"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
 )
@@ -56,6 +60,17 @@ func TestOpeningCreditSettlesChargesButStaysWithTheCourse(t *testing.T) {
 
 	assert.Equal(t, amounts{"2027-03": 4000}, f.getUnpaid())
 	assert.Equal(t, amounts{"course": 5000}, f.getCollected("2027-03"))
+}
+
+func TestSplitOfAnOpeningCreditCannotBeEdited(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.importRows(false, billing.ImportRow{StudentID: f.studentID, OpeningBalanceMinor: -5000})
+	paymentID := apitest.QueryValue[uuid.UUID](f.Server, "SELECT id FROM payments")
+
+	response := f.Admin.Put(buildPath("payments", paymentID, "split"), api.PaymentSplitInput{Splits: f.buildSplit(3000, 2000)})
+
+	assert.Equal(t, "opening_credit", response.RequireProblem(http.StatusConflict).Code)
 }
 
 func TestOpeningCreditTakesNoReceiptNumber(t *testing.T) {

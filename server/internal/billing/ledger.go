@@ -156,10 +156,15 @@ func (l *Ledger) refreshCarriedCharges(ctx context.Context) error {
 	if len(l.pending.staleCarryStudents) == 0 {
 		return nil
 	}
+	studentIDs := slices.Collect(maps.Keys(l.pending.staleCarryStudents))
+	err := l.queries.MarkBegunFrozenMonths(ctx, store.MarkBegunFrozenMonthsParams{
+		CourseID: l.course.ID, StudentIds: studentIDs, CurrentMonth: l.postedMonth,
+	})
+	if err != nil {
+		return err
+	}
 	return l.queries.RefreshCarriedCharges(ctx, store.RefreshCarriedChargesParams{
-		CourseID:     l.course.ID,
-		StudentIds:   slices.Collect(maps.Keys(l.pending.staleCarryStudents)),
-		CurrentMonth: l.postedMonth,
+		CourseID: l.course.ID, StudentIds: studentIDs, CurrentMonth: l.postedMonth,
 	})
 }
 

@@ -73,6 +73,10 @@ func (l *Ledger) voidPayment(ctx context.Context, payment store.Payment, reason 
 }
 
 func (l *Ledger) replaceSplit(ctx context.Context, payment store.Payment, inputs []api.SplitLineInput) error {
+	if payment.Kind == paymentKindOpeningCredit {
+		return problem.Conflict("opening_credit", "An opening credit always stays with the course",
+			fmt.Sprintf("payment %s is of kind %s", payment.ID, payment.Kind))
+	}
 	lines, err := l.resolveSplitLines(ctx, inputs, payment.AmountMinor)
 	if err != nil {
 		return err

@@ -68,7 +68,7 @@ func buildPayslipGroupTable(statement api.SalaryStatement, currencyCode string) 
 	})
 	return document.WithRows(document.Table{
 		Title:        "Earnings",
-		Caption:      describeTerms(month.Terms, currencyCode),
+		Caption:      salary.DescribeTerms(month.Terms, currencyCode),
 		Columns:      columns,
 		Totals:       buildTotals(columns, listEarningValues(month.LessonCount, month.CollectedMinor, month.EarnedMinor)...),
 		EmptyMessage: "No lessons or collected fees in this month.",

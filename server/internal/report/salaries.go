@@ -8,9 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
-	"classtally/server/api"
 	"classtally/server/internal/database/store"
-	"classtally/server/internal/money"
 	"classtally/server/internal/report/document"
 	"classtally/server/internal/salary"
 )
@@ -137,7 +135,7 @@ func buildSalaryTable(columns []document.Column, salaries []salary.MonthlySalary
 		Totals:       buildValues(sumSalaries(salaries...), document.Text("Total"), document.Value{}, document.Value{}),
 		EmptyMessage: "No salaries in this period.",
 	}, salaries, func(month salary.MonthlySalary) document.Row {
-		terms := document.Text(describeTerms(month.Terms, currencyCode))
+		terms := document.Text(salary.DescribeTerms(month.Terms, currencyCode))
 		return document.NewRow(buildValues(sumSalaries(month), document.Month(month.Month), document.Text(month.DisplayName), terms)...)
 	})
 }
@@ -173,11 +171,4 @@ func buildSalaryChart(salaries []salary.MonthlySalary) document.Chart {
 		return document.Chart{Title: "Highest earnings", IsRanking: true, Bars: bars[:maxBarCount]}
 	}
 	return document.Chart{Title: "Earned by teacher", IsRanking: true, Bars: bars}
-}
-
-func describeTerms(terms api.SalaryTerms, currencyCode string) string {
-	if terms.Mode == api.SalaryModePerLesson {
-		return money.Format(terms.RateMinor, currencyCode) + " per lesson"
-	}
-	return money.FormatPercent(terms.RateBasisPoints) + " of collected fees"
 }

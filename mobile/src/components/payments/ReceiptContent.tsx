@@ -22,6 +22,7 @@ export function ReceiptContent({ payment, isJustSaved }: ReceiptContentProps): R
   const hasRefund = payment.refundedMinor > 0;
   const methodLabel = paymentMethodLabels[payment.method];
   const caption = isOpeningCredit ? 'Imported balance' : `${methodLabel} payment`;
+  const splitOrigin = payment.manual ? 'Edited by hand' : 'By the teachers’ shares';
   const editAction = {
     label: 'Edit',
     onPress: () => router.push(`/admin/payments/${payment.id}/split`),
@@ -48,10 +49,10 @@ export function ReceiptContent({ payment, isJustSaved }: ReceiptContentProps): R
       <SavedSplitCard
         lines={payment.splits}
         subtitle={joinDetails(
-          payment.manual ? 'Edited by hand' : 'By the teachers’ shares',
+          isOpeningCredit ? 'Stays with the course' : splitOrigin,
           hasRefund && 'after refunds',
         )}
-        action={hasRefund ? undefined : editAction}
+        action={hasRefund || isOpeningCredit ? undefined : editAction}
       />
     </>
   );

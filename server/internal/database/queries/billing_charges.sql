@@ -52,6 +52,13 @@ SELECT * FROM charges
 WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
 ORDER BY month, sequence_number;
 
+-- name: MarkBegunFrozenMonths :exec
+UPDATE frozen_months SET has_begun = true
+FROM effective_frozen_months AS effective
+WHERE effective.course_id = @course_id AND effective.student_id = ANY (@student_ids::uuid[])
+  AND frozen_months.enrollment_id = effective.enrollment_id AND frozen_months.month = effective.month
+  AND frozen_months.month <= @current_month AND NOT frozen_months.has_begun;
+
 -- name: RefreshCarriedCharges :exec
 UPDATE charges SET carried_from_frozen = NOT carried_from_frozen
 WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
