@@ -35,7 +35,7 @@ linters:
         base:
           files:
             [
-              '**/internal/{calendar,clock,database,idempotency,job,mail,money,paging,phone,problem,schedule}/**',
+              '**/internal/{average,calendar,clock,collection,database,idempotency,job,mail,money,optional,paging,phone,problem,schedule}/**',
               '!$test',
             ]
           deny:

@@ -34,10 +34,6 @@ func createEnrolledStudents(t *testing.T, studentCount int) (*apitest.Course, []
 	return course, studentIDs
 }
 
-func buildPayment(studentID uuid.UUID, amountMinor int64) api.PaymentInput {
-	return api.PaymentInput{ClientID: apitest.GenerateClientID(), StudentID: studentID, AmountMinor: amountMinor, Method: api.PaymentMethodCash}
-}
-
 // runConcurrently starts count calls of task at the same moment, and waits for them.
 func runConcurrently(count int, task func(index int)) {
 	start := make(chan struct{})
@@ -72,7 +68,7 @@ func TestConcurrentPaymentsVoidsAndRefundsOnOneStudent(t *testing.T) {
 		client := clients[index%len(clients)]
 		switch index % 3 {
 		case 0:
-			assert.Equal(t, http.StatusCreated, client.Post("/payments", buildPayment(studentIDs[0], amountMinor)).Status)
+			assert.Equal(t, http.StatusCreated, client.Post("/payments", apitest.BuildPayment(studentIDs[0], amountMinor)).Status)
 			expected.Add(-amountMinor)
 		case 1:
 			// A refund may have taken from this payment first.
@@ -82,7 +78,7 @@ func TestConcurrentPaymentsVoidsAndRefundsOnOneStudent(t *testing.T) {
 			}
 		default:
 			// The credit may be used up.
-			status := client.Post("/refunds", buildPayment(studentIDs[0], amountMinor)).Status
+			status := client.Post("/refunds", apitest.BuildPayment(studentIDs[0], amountMinor)).Status
 			if assert.Contains(t, []int{http.StatusOK, http.StatusUnprocessableEntity}, status) && status == http.StatusOK {
 				expected.Add(amountMinor)
 			}
@@ -97,7 +93,7 @@ func TestConcurrentRefundsNeverExceedTheCredit(t *testing.T) {
 	course, studentIDs := createEnrolledStudents(t, 1)
 	course.RecordPayment(studentIDs[0], feeMinor+5000)
 
-	runConcurrently(concurrentCount, func(int) { course.Admin.Post("/refunds", buildPayment(studentIDs[0], 1000)) })
+	runConcurrently(concurrentCount, func(int) { course.Admin.Post("/refunds", apitest.BuildPayment(studentIDs[0], 1000)) })
 
 	assert.Equal(t, 5, apitest.QueryValue[int](course.Server, `SELECT count(*) FROM refunds`))
 }
@@ -106,7 +102,7 @@ func TestOnePaymentSentManyTimesIsRecordedOnce(t *testing.T) {
 	t.Parallel()
 	course, studentIDs := createEnrolledStudents(t, 1)
 	clients := []*apitest.Client{course.Admin.Client, course.Admin.Via(course.StartReplica())}
-	payment := buildPayment(studentIDs[0], feeMinor)
+	payment := apitest.BuildPayment(studentIDs[0], feeMinor)
 	responses := make([]*apitest.Response, concurrentCount)
 
 	runConcurrently(concurrentCount, func(index int) { responses[index] = clients[index%len(clients)].Post("/payments", payment) })
@@ -130,7 +126,7 @@ func TestMonthlyJobRacesPaymentsAndFreezes(t *testing.T) {
 		case index%3 == 0:
 			assert.NoError(t, replica.App.Services.Billing.PostDueCharges(t.Context()))
 		case index%3 == 1:
-			assert.Equal(t, http.StatusCreated, course.Admin.Post("/payments", buildPayment(studentID, paidMinor)).Status)
+			assert.Equal(t, http.StatusCreated, course.Admin.Post("/payments", apitest.BuildPayment(studentID, paidMinor)).Status)
 		case index%2 == 0:
 			assert.Equal(t, http.StatusOK, course.Admin.Post("/students/"+studentID.String()+"/freeze", apitest.JSON{"month": "2027-04"}).Status)
 		}
@@ -159,7 +155,7 @@ func TestFirstPaymentsOfACourseShareOneReceiptCounter(t *testing.T) {
 	course, _ := createEnrolledStudents(t, 0)
 	studentID := course.CreateStudent("Sam Student")
 
-	runConcurrently(concurrentCount, func(int) { course.Admin.Post("/payments", buildPayment(studentID, 100)) })
+	runConcurrently(concurrentCount, func(int) { course.Admin.Post("/payments", apitest.BuildPayment(studentID, 100)) })
 
 	assert.Equal(t, concurrentCount, apitest.QueryValue[int](course.Server, `SELECT max(receipt_number) FROM payments`))
 }

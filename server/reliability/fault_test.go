@@ -76,7 +76,7 @@ func TestAcknowledgedPaymentsSurviveKillsAndCutConnections(t *testing.T) {
 	for cashierIndex := range cashierCount {
 		go func() {
 			for index := cashierIndex; index < paymentCount; index += cashierCount {
-				input := buildPayment(studentIDs[index%len(studentIDs)], int64(index+1))
+				input := apitest.BuildPayment(studentIDs[index%len(studentIDs)], int64(index+1))
 				record, err := cashier.recordPayment(ctx, input)
 				acknowledgements <- acknowledgement{input.ClientID, record.ReceiptNumber, err}
 			}

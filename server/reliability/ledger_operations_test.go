@@ -30,18 +30,18 @@ func (m *ledgerMachine) AdvanceClock(t *rapid.T) {
 }
 
 func (m *ledgerMachine) AddPayment(t *rapid.T) {
-	m.recordPayment(t, buildPayment(drawID(t, m.studentIDs, "studentIndex"), drawAmount(t)))
+	m.recordPayment(t, apitest.BuildPayment(drawID(t, m.studentIDs, "studentIndex"), drawAmount(t)))
 }
 
 func (m *ledgerMachine) AddManualPayment(t *rapid.T) {
-	input := buildPayment(drawID(t, m.studentIDs, "studentIndex"), drawAmount(t))
+	input := apitest.BuildPayment(drawID(t, m.studentIDs, "studentIndex"), drawAmount(t))
 	input.Splits = new(m.drawSplit(t, input.AmountMinor))
 	m.recordPayment(t, input)
 }
 
 func (m *ledgerMachine) AddPaymentForCharge(t *rapid.T) {
 	charge := m.drawCharge(t)
-	input := buildPayment(charge.StudentID, drawAmount(t))
+	input := apitest.BuildPayment(charge.StudentID, drawAmount(t))
 	input.FirstChargeID = &charge.ID
 	m.recordPayment(t, input)
 }

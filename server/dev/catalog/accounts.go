@@ -91,7 +91,7 @@ var codeOperations = []Operation{
 var portalOperations = []Operation{
 	{"getPortalHome", LinkedCode, func(f *Fixture) Request { return formatPath("/portal/students/%s/home", f.StudentID) }},
 	{"getPortalSchedule", LinkedCode, func(f *Fixture) Request {
-		return formatPath("/portal/students/%s/schedule?weekStart=%s", f.StudentID, f.Today.AddDays(1-f.Today.Weekday()))
+		return formatPath("/portal/students/%s/schedule?weekStart=%s", f.StudentID, f.Today.WeekStart())
 	}},
 	{"getPortalProgress", LinkedCode, func(f *Fixture) Request {
 		return formatPath("/portal/students/%s/progress?groupId=%s&month=%s", f.StudentID, f.GroupID, f.Month)

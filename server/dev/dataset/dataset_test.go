@@ -62,8 +62,7 @@ func TestServerContinuesTheGeneratedLedger(t *testing.T) {
 	admin := server.SignInWithGoogle(course.Admin.Email, course.Admin.Name)
 	admin.CourseID = course.ID.String()
 
-	server.SetTime("2027-04-01T08:00:00Z")
-	server.RunJobs()
+	server.RunJobsAt("2027-04-01T08:00:00Z")
 	admin.Post("/payments", api.PaymentInput{
 		ClientID: apitest.GenerateClientID(), StudentID: course.StudentIDs[0], AmountMinor: 5000, Method: api.PaymentMethodCash,
 	}).RequireSuccess()

@@ -11,6 +11,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/access"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -33,7 +34,7 @@ func (s *Service) CreateGroupCodes(ctx context.Context, groupID uuid.UUID, input
 			return err
 		}
 		items = []api.IssuedAccessCode{}
-		if input.ReplacesExisting != nil && *input.ReplacesExisting {
+		if optional.GetOrZero(input.ReplacesExisting) {
 			if items, err = issuer.replaceCodesOfStudents(ctx, input.Kind, group.Students); err != nil {
 				return err
 			}

@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/paging"
 	"classtally/server/internal/problem"
 )
@@ -63,7 +64,7 @@ func (s *Service) findCodes(ctx context.Context, courseID uuid.UUID, params api.
 	limit := paging.GetLimit(params.Limit)
 	filter := store.ListAccessCodesParams{
 		CourseID: courseID, StudentID: params.StudentID, BeforeID: beforeID, RowLimit: limit + 1,
-		IsRevoked: params.IsRevoked != nil && *params.IsRevoked,
+		IsRevoked: optional.GetOrZero(params.IsRevoked),
 	}
 	if params.Query != nil {
 		filter.NamePart = strings.TrimSpace(*params.Query)

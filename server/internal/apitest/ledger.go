@@ -19,12 +19,23 @@ func (c *Course) Enroll(studentID, groupID uuid.UUID, startDate string) uuid.UUI
 		`SELECT id FROM enrollments WHERE student_id = $1 AND group_id = $2 ORDER BY id DESC LIMIT 1`, studentID, groupID)
 }
 
+// CreateEnrolledStudent adds a student and enrolls them as Enroll does. It returns the student's id.
+func (c *Course) CreateEnrolledStudent(name string, groupID uuid.UUID, startDate string) uuid.UUID {
+	c.t.Helper()
+	studentID := c.CreateStudent(name)
+	c.Enroll(studentID, groupID, startDate)
+	return studentID
+}
+
+// BuildPayment returns a cash payment of today, with a new client id and the default split.
+func BuildPayment(studentID uuid.UUID, amountMinor int64) api.PaymentInput {
+	return api.PaymentInput{ClientID: GenerateClientID(), StudentID: studentID, AmountMinor: amountMinor, Method: api.PaymentMethodCash}
+}
+
 // RecordPayment takes a cash payment today, with the default split.
 func (c *Course) RecordPayment(studentID uuid.UUID, amountMinor int64) api.PaymentRecord {
 	c.t.Helper()
-	return Decode[api.PaymentRecord](c.Admin.Post("/payments", api.PaymentInput{
-		ClientID: GenerateClientID(), StudentID: studentID, AmountMinor: amountMinor, Method: api.PaymentMethodCash,
-	}))
+	return Decode[api.PaymentRecord](c.Admin.Post("/payments", BuildPayment(studentID, amountMinor)))
 }
 
 // RecordRefund returns a student's credit in cash today.

@@ -76,6 +76,13 @@ func (s *Server) SetTime(instant string) {
 	s.Clock.Set(now)
 }
 
+// RunJobsAt moves the clock to an RFC 3339 instant, then runs every periodic job once.
+func (s *Server) RunJobsAt(instant string) {
+	s.t.Helper()
+	s.SetTime(instant)
+	s.RunJobs()
+}
+
 // RunJobs runs every periodic job once.
 func (s *Server) RunJobs() {
 	s.t.Helper()

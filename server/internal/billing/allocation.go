@@ -7,7 +7,9 @@ import (
 
 	"github.com/google/uuid"
 
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 )
 
 // allocation is a part of a payment that settles a charge.
@@ -53,7 +55,7 @@ func (l *Ledger) allocateCredit(ctx context.Context) error {
 	if err != nil || len(payments) == 0 {
 		return err
 	}
-	studentIDs := collectIDs(payments, func(payment store.Payment) uuid.UUID { return payment.StudentID })
+	studentIDs := collection.MapDistinct(payments, func(payment store.Payment) uuid.UUID { return payment.StudentID })
 	charges, err := l.queries.ListChargesToSettle(ctx, store.ListChargesToSettleParams{CourseID: l.course.ID, StudentIds: studentIDs})
 	if err != nil {
 		return err
@@ -121,7 +123,7 @@ func (l *Ledger) followChargeEdits(ctx context.Context, edits []chargeEdit) erro
 		if edit.before.PaidMinor > 0 {
 			chargeIDs = append(chargeIDs, edit.before.ID)
 			excessMinor[edit.before.ID] = edit.before.PaidMinor - edit.after.AmountMinor
-			hasNewShares[edit.before.ID] = !equalPointees(edit.before.ShareVersionID, edit.after.ShareVersionID)
+			hasNewShares[edit.before.ID] = !optional.Equal(edit.before.ShareVersionID, edit.after.ShareVersionID)
 		}
 	}
 	if len(chargeIDs) == 0 {

@@ -7,6 +7,7 @@ import (
 
 	"classtally/server/internal/audit"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 )
 
 // auditMonthLayout formats a month in the summary of an audit entry.
@@ -40,11 +41,11 @@ func (l *Ledger) AddGroupAuditEntry(ctx context.Context, groupID uuid.UUID, entr
 func (l *Ledger) saveAuditEntries(ctx context.Context, balances map[uuid.UUID]int64) error {
 	lastIndexes := map[uuid.UUID]int{}
 	for index, entry := range l.pending.auditEntries {
-		lastIndexes[valueOrZero(entry.StudentID)] = index
+		lastIndexes[optional.GetOrZero(entry.StudentID)] = index
 	}
 	for index, entry := range l.pending.auditEntries {
 		entry.CourseID, entry.ActorID, entry.Time = l.course.ID, l.actorID, l.now
-		studentID := valueOrZero(entry.StudentID)
+		studentID := optional.GetOrZero(entry.StudentID)
 		if changeMinor := l.pending.totals.balances[studentID]; changeMinor != 0 && lastIndexes[studentID] == index {
 			entry.Changes = append(entry.Changes, audit.Change{
 				Label: "Balance", Before: audit.Balance(balances[studentID] - changeMinor), After: audit.Balance(balances[studentID]),

@@ -5,6 +5,7 @@ import (
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/schedule"
 )
 
@@ -52,7 +53,7 @@ func getBilledPeriod(enrollment store.Enrollment, month calendar.Month) billedPe
 	if month == enrollment.FirstBillingMonth {
 		mode, customMinor = api.MonthPricingMode(enrollment.StartPricing), enrollment.StartAmountMinor
 	}
-	endDate := valueOr(enrollment.EndDate, month.LastDay())
+	endDate := optional.GetOr(enrollment.EndDate, month.LastDay())
 	endsEarly := endDate.Before(month.LastDay())
 	isLastMonth := enrollment.EndDate != nil && endDate.Month() == month
 	// The end pricing of an archived enrollment belongs to end_date_before_archive.
@@ -122,7 +123,7 @@ func computeBreakdownAmount(charge store.Charge) int64 {
 }
 
 func computeActiveAmount(charge store.Charge) int64 {
-	return valueOr(charge.OverrideMinor, computeBreakdownAmount(charge))
+	return optional.GetOr(charge.OverrideMinor, computeBreakdownAmount(charge))
 }
 
 func computeAmount(charge store.Charge) int64 {

@@ -13,6 +13,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -94,7 +95,7 @@ func (l *Ledger) createOneOffCharge(ctx context.Context, input api.ChargeInput) 
 	if _, err := l.getStudent(ctx, input.StudentID); err != nil {
 		return err
 	}
-	month := valueOr(input.Month, l.today.Month())
+	month := optional.GetOr(input.Month, l.today.Month())
 	if month.After(l.today.Month()) {
 		return problem.Invalid("month", "Choose this month or an earlier one", fmt.Sprintf("month %s is after the current month %s", month, l.today.Month()))
 	}

@@ -8,6 +8,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 )
 
 // FinishWithEffect calls Finish, and returns what the changes did to one student and to each teacher.
@@ -50,7 +51,7 @@ func (l *Ledger) listChargeChanges(ctx context.Context, studentID uuid.UUID, cha
 	changes := []api.LedgerChargeChange{}
 	for _, row := range rows {
 		remembered, isRemembered := chargesBefore[row.Charge.ID]
-		before, after := valueOrZero(remembered), row.Charge
+		before, after := optional.GetOrZero(remembered), row.Charge
 		if isRemembered && (before.State != after.State || before.AmountMinor != after.AmountMinor || before.PaidMinor != after.PaidMinor) {
 			changes = append(changes, api.LedgerChargeChange{
 				Charge:            ToLedgerCharge(after, row.GroupName),

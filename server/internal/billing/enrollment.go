@@ -10,7 +10,9 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -51,7 +53,7 @@ func (l *Ledger) CreateEnrollments(ctx context.Context, inputs []NewEnrollment) 
 		changes = append(changes, describePricingChanges(store.Enrollment{}, enrollment)...)
 		l.auditEnrollment("enrollment.create", "Added to "+roster.groups[enrollment.GroupID].Name, enrollment, changes)
 	}
-	return collectIDs(write.inserts, getEnrollmentID), nil
+	return collection.MapDistinct(write.inserts, getEnrollmentID), nil
 }
 
 // EndEnrollment sets the last day attended. pricing applies to that month, which is prorated by
@@ -85,7 +87,7 @@ func (l *Ledger) correctEnrollmentDates(ctx context.Context, before store.Enroll
 			return err
 		}
 	}
-	if input.EndPricing != nil || !equalPointees(after.EndDate, before.EndDate) || isArchived(before) {
+	if input.EndPricing != nil || !optional.Equal(after.EndDate, before.EndDate) || isArchived(before) {
 		if after.EndPricing, after.EndAmountMinor, err = parsePricing(input.EndPricing, "endPricing"); err != nil {
 			return err
 		}
@@ -155,7 +157,7 @@ func checkTransfer(source store.Enrollment, input api.EnrollmentTransferInput) e
 	case source.EndDate != nil && input.StartDate.After(source.EndDate.AddDays(1)):
 		return problem.Invalid("startDate", "The student has left this group by that day",
 			fmt.Sprintf("startDate %s is after the enrollment's end %s", input.StartDate, source.EndDate))
-	case input.StartDate.Month().Before(source.FirstBillingMonth) && valueOrZero(input.StartPricing).Mode == api.MonthPricingModeCustom:
+	case input.StartDate.Month().Before(source.FirstBillingMonth) && optional.GetOrZero(input.StartPricing).Mode == api.MonthPricingModeCustom:
 		return problem.Invalid("startPricing.amountMinor",
 			"Billing begins in "+source.FirstBillingMonth.Format(auditMonthLayout)+". Add a one-off charge for an earlier month.",
 			fmt.Sprintf("startDate %s is before the enrollment's firstBillingMonth %s", input.StartDate, source.FirstBillingMonth))

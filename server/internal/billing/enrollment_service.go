@@ -9,6 +9,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 )
 
 // CreateEnrollment adds a student to a group.
@@ -58,14 +59,14 @@ func (s *Service) UpdateEnrollmentDates(ctx context.Context, id uuid.UUID, input
 // FreezeMonth freezes a student's month.
 func (s *Service) FreezeMonth(ctx context.Context, studentID uuid.UUID, input api.FreezeInput) (api.LedgerEffect, error) {
 	return s.runCorrection(ctx, input.DryRun, input.LedgerVersion, func(ledger *Ledger) (uuid.UUID, error) {
-		return studentID, ledger.FreezeMonth(ctx, studentID, input.Month, valueOrZero(input.EnrollmentIds))
+		return studentID, ledger.FreezeMonth(ctx, studentID, input.Month, optional.GetOrZero(input.EnrollmentIds))
 	})
 }
 
 // UnfreezeMonth removes the freeze of a student's month.
 func (s *Service) UnfreezeMonth(ctx context.Context, studentID uuid.UUID, input api.FreezeInput) (api.LedgerEffect, error) {
 	return s.runCorrection(ctx, input.DryRun, input.LedgerVersion, func(ledger *Ledger) (uuid.UUID, error) {
-		return studentID, ledger.UnfreezeMonth(ctx, studentID, input.Month, valueOrZero(input.EnrollmentIds))
+		return studentID, ledger.UnfreezeMonth(ctx, studentID, input.Month, optional.GetOrZero(input.EnrollmentIds))
 	})
 }
 

@@ -8,7 +8,9 @@ import (
 	"github.com/google/uuid"
 
 	"classtally/server/api"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -89,7 +91,7 @@ func (l *Ledger) checkNotArchived(enrollment store.Enrollment, roster roster) er
 }
 
 func (l *Ledger) checkNoOverlap(ctx context.Context, enrollments []store.Enrollment, roster roster) error {
-	stored, err := l.listStudentEnrollments(ctx, collectIDs(enrollments, getStudentID)...)
+	stored, err := l.listStudentEnrollments(ctx, collection.MapDistinct(enrollments, getStudentID)...)
 	if err != nil {
 		return err
 	}
@@ -112,7 +114,7 @@ func (l *Ledger) checkNoOverlap(ctx context.Context, enrollments []store.Enrollm
 
 func haveCommonDay(a, b store.Enrollment) bool {
 	laterStart := pickLatest(a.StartDate, b.StartDate)
-	return !valueOr(a.EndDate, laterStart).Before(laterStart) && !valueOr(b.EndDate, laterStart).Before(laterStart)
+	return !optional.GetOr(a.EndDate, laterStart).Before(laterStart) && !optional.GetOr(b.EndDate, laterStart).Before(laterStart)
 }
 
 func (l *Ledger) updateEnrollments(ctx context.Context, enrollments []store.Enrollment) error {

@@ -70,7 +70,7 @@ func (f *fixture) recordPayment(amountMinor int64) api.PaymentRecord {
 }
 
 func (f *fixture) buildPayment(amountMinor int64) api.PaymentInput {
-	return api.PaymentInput{ClientID: apitest.GenerateClientID(), StudentID: f.studentID, AmountMinor: amountMinor, Method: api.PaymentMethodCash}
+	return apitest.BuildPayment(f.studentID, amountMinor)
 }
 
 func (f *fixture) buildRefund(amountMinor int64) api.RefundInput {

@@ -11,6 +11,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/problem"
 )
@@ -28,7 +29,7 @@ func (l *Ledger) FreezeMonth(ctx context.Context, studentID uuid.UUID, month cal
 			fmt.Sprintf("month %s is outside the dates of the enrollments", month))
 	}
 	changedIDs, err := l.queries.InsertFrozenMonths(ctx, store.InsertFrozenMonthsParams{
-		CourseID: l.course.ID, EnrollmentIds: collectIDs(covering, getEnrollmentID), Month: month, CreatedAt: l.now,
+		CourseID: l.course.ID, EnrollmentIds: collection.MapDistinct(covering, getEnrollmentID), Month: month, CreatedAt: l.now,
 	})
 	if err != nil {
 		return err
@@ -45,7 +46,7 @@ func (l *Ledger) UnfreezeMonth(ctx context.Context, studentID uuid.UUID, month c
 		return err
 	}
 	changedIDs, err := l.queries.DeleteFrozenMonths(ctx, store.DeleteFrozenMonthsParams{
-		CourseID: l.course.ID, EnrollmentIds: collectIDs(selected, getEnrollmentID), Month: month,
+		CourseID: l.course.ID, EnrollmentIds: collection.MapDistinct(selected, getEnrollmentID), Month: month,
 	})
 	if err != nil {
 		return err
@@ -63,7 +64,7 @@ func (l *Ledger) selectEnrollments(ctx context.Context, studentID uuid.UUID, ids
 	if err != nil || len(ids) == 0 {
 		return enrollments, err
 	}
-	studentEnrollmentIDs := collectIDs(enrollments, getEnrollmentID)
+	studentEnrollmentIDs := collection.MapDistinct(enrollments, getEnrollmentID)
 	for _, id := range ids {
 		if !slices.Contains(studentEnrollmentIDs, id) {
 			return nil, problem.NotFound("enrollment")

@@ -9,6 +9,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 )
 
@@ -93,7 +94,7 @@ func (l *Ledger) syncCharges(ctx context.Context, sync chargeSync) error {
 		enrollmentsByID[enrollment.ID] = enrollment
 		l.markUnsettled(enrollment.StudentID)
 	}
-	enrollmentIDs := collectIDs(sync.enrollments, getEnrollmentID)
+	enrollmentIDs := collection.MapDistinct(sync.enrollments, getEnrollmentID)
 	isFrozen, err := l.loadFrozenMonths(ctx, enrollmentIDs, sync.firstMonth)
 	if err != nil {
 		return err

@@ -15,8 +15,7 @@ func TestMonthlyChargeIsTheFeeLessTheDiscount(t *testing.T) {
 	f.changeDiscount(1000, api.ChangeTimingNextMonth)
 	f.Enroll(f.studentID, f.createGroup(10000, 10000), "2027-04-01")
 
-	f.SetTime("2027-04-01T00:00:00Z")
-	f.RunJobs()
+	f.RunJobsAt("2027-04-01T00:00:00Z")
 
 	assert.Equal(t, amounts{"2027-04": 9000}, f.getCharged())
 }
@@ -51,8 +50,7 @@ func TestMonthBeginsInTheTimeZoneOfTheCourse(t *testing.T) {
 	f.RunJobs()
 	assert.Empty(t, f.getCharged())
 
-	f.SetTime("2027-02-28T20:30:00Z")
-	f.RunJobs()
+	f.RunJobsAt("2027-02-28T20:30:00Z")
 
 	assert.Equal(t, amounts{"2027-03": 9000}, f.getCharged())
 }

@@ -15,6 +15,7 @@ import (
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/idempotency"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -77,7 +78,7 @@ func (l *Ledger) insertPayment(ctx context.Context, input api.PaymentInput, requ
 
 	payment, err := l.queries.InsertPayment(ctx, store.InsertPaymentParams{
 		CourseID: l.course.ID, ClientID: input.ClientID, RequestHash: requestHash, StudentID: input.StudentID,
-		AmountMinor: input.AmountMinor, Method: string(input.Method), PaidOn: paidOn, Note: strings.TrimSpace(valueOrZero(input.Note)),
+		AmountMinor: input.AmountMinor, Method: string(input.Method), PaidOn: paidOn, Note: strings.TrimSpace(optional.GetOrZero(input.Note)),
 		ReceivedBy: *l.actorID, IsSplitManual: isManual, CreatedAt: l.now,
 	})
 	if err != nil {
@@ -123,7 +124,7 @@ func (l *Ledger) resolvePastDate(date *calendar.Date, field string) (calendar.Da
 	if date != nil && date.After(l.today) {
 		return calendar.Date{}, problem.Invalid(field, "The date can't be in the future", fmt.Sprintf("%s %s is after today, %s", field, date, l.today))
 	}
-	return valueOr(date, l.today), nil
+	return optional.GetOr(date, l.today), nil
 }
 
 func describeMoneyRecord(amountMinor int64, method string, date calendar.Date) []audit.Change {
@@ -144,7 +145,7 @@ func describePayment(payment store.Payment) string {
 func toPaymentRecord(payment store.Payment) api.PaymentRecord {
 	return api.PaymentRecord{
 		ID:            payment.ID,
-		ReceiptNumber: valueOrZero(payment.ReceiptNumber),
+		ReceiptNumber: optional.GetOrZero(payment.ReceiptNumber),
 		StudentID:     payment.StudentID,
 		AmountMinor:   payment.AmountMinor,
 		Method:        api.PaymentMethod(payment.Method),

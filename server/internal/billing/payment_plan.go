@@ -7,8 +7,10 @@ import (
 	"github.com/google/uuid"
 
 	"classtally/server/api"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -40,7 +42,7 @@ func (l *Ledger) planPayment(ctx context.Context, studentID uuid.UUID, amountMin
 	allocations := planAllocations([]store.Payment{{AmountMinor: amountMinor}}, charges)
 	use := paymentUse{studentID: studentID, creditMinor: amountMinor}
 	for _, allocation := range allocations {
-		use.allocations = append(use.allocations, versionAmount{valueOrZero(allocation.charge.ShareVersionID), allocation.amountMinor})
+		use.allocations = append(use.allocations, versionAmount{optional.GetOrZero(allocation.charge.ShareVersionID), allocation.amountMinor})
 		use.creditMinor -= allocation.amountMinor
 	}
 	splits, err := l.computeDefaultSplits(ctx, []paymentUse{use})
@@ -66,7 +68,7 @@ func (s *Service) PreviewPayment(ctx context.Context, input api.PaymentPreviewIn
 			return api.PaymentPreview{}, err
 		}
 		amountDueMinor := max(student.BalanceMinor, 0)
-		amountMinor := valueOr(input.AmountMinor, min(amountDueMinor, money.MaxAmountMinor))
+		amountMinor := optional.GetOr(input.AmountMinor, min(amountDueMinor, money.MaxAmountMinor))
 		plan, err := ledger.planPayment(ctx, student.ID, amountMinor, input.FirstChargeID)
 		if err != nil {
 			return api.PaymentPreview{}, err
@@ -91,7 +93,7 @@ func (s *Service) PreviewPayment(ctx context.Context, input api.PaymentPreviewIn
 }
 
 func (l *Ledger) loadGroupNames(ctx context.Context, plan paymentPlan) (map[uuid.UUID]string, error) {
-	groupIDs := collectIDs(plan.unpaidCharges, func(charge store.Charge) uuid.UUID { return valueOrZero(charge.GroupID) })
+	groupIDs := collection.MapDistinct(plan.unpaidCharges, func(charge store.Charge) uuid.UUID { return optional.GetOrZero(charge.GroupID) })
 	for key := range plan.defaultSplit {
 		groupIDs = append(groupIDs, key.GroupID)
 	}
@@ -111,7 +113,7 @@ func (p paymentPlan) describeCharges(groupNames map[uuid.UUID]string) []api.Paym
 	charges := make([]api.PaymentPreviewCharge, len(p.unpaidCharges))
 	for index, charge := range p.unpaidCharges {
 		charges[index] = api.PaymentPreviewCharge{
-			Charge:       ToLedgerCharge(charge, groupNames[valueOrZero(charge.GroupID)]),
+			Charge:       ToLedgerCharge(charge, groupNames[optional.GetOrZero(charge.GroupID)]),
 			SettledMinor: settledMinor[charge.ID],
 			CanBeFirst: slices.ContainsFunc(p.unpaidCharges, func(other store.Charge) bool {
 				return other.Month == charge.Month && other.ID != charge.ID
@@ -123,7 +125,7 @@ func (p paymentPlan) describeCharges(groupNames map[uuid.UUID]string) []api.Paym
 
 func (l *Ledger) describeSplit(ctx context.Context, split money.Split, amountMinor int64, groupNames map[uuid.UUID]string) ([]api.ProposedSplitLine, error) {
 	keys := split.SortKeys()
-	membershipIDs := collectIDs(keys, func(key money.SplitKey) uuid.UUID { return key.Recipient.MembershipID })
+	membershipIDs := collection.MapDistinct(keys, func(key money.SplitKey) uuid.UUID { return key.Recipient.MembershipID })
 	memberships, err := l.loadMemberships(ctx, membershipIDs)
 
 	lines := make([]api.ProposedSplitLine, len(membershipIDs))

@@ -15,12 +15,13 @@ import (
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/idempotency"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
 // RecordRefund returns credit to a student once, however often the same request arrives.
 func (s *Service) RecordRefund(ctx context.Context, input api.RefundInput) (api.RefundResult, error) {
-	isDryRun, ledgerVersion := valueOrZero(input.DryRun), input.LedgerVersion
+	isDryRun, ledgerVersion := optional.GetOrZero(input.DryRun), input.LedgerVersion
 	input.LedgerVersion = nil
 	requestHash, err := idempotency.HashRequest(input)
 	if err != nil {
@@ -72,7 +73,7 @@ func (l *Ledger) getRefundByClientID(ctx context.Context, clientID string) (stor
 // repeatOrMakeRefund checks the client id before the version, and leaves the result's Effect empty.
 func (l *Ledger) repeatOrMakeRefund(ctx context.Context, input api.RefundInput, requestHash []byte, ledgerVersion *int64) (api.RefundResult, error) {
 	switch {
-	case valueOrZero(input.DryRun):
+	case optional.GetOrZero(input.DryRun):
 		// The row is rolled back, and the client's own id must not match an earlier refund.
 		input.ClientID = new(createID().String())
 	case input.ClientID == nil:
@@ -132,7 +133,7 @@ func (l *Ledger) refundCredit(ctx context.Context, input api.RefundInput, reques
 	for _, payment := range payments {
 		result.RefundableMinor += getCreditMinor(payment)
 	}
-	amountMinor := valueOr(input.AmountMinor, min(result.RefundableMinor, money.MaxAmountMinor))
+	amountMinor := optional.GetOr(input.AmountMinor, min(result.RefundableMinor, money.MaxAmountMinor))
 	if amountMinor > result.RefundableMinor {
 		message := "Only " + money.Format(result.RefundableMinor, l.course.Currency) + " of credit can be refunded. To refund a paid month, reduce its charge."
 		detail := fmt.Sprintf("amountMinor %d exceeds the credit %d", amountMinor, result.RefundableMinor)
@@ -148,7 +149,7 @@ func (l *Ledger) refundCredit(ctx context.Context, input api.RefundInput, reques
 
 	refund, err := l.queries.InsertRefund(ctx, store.InsertRefundParams{
 		CourseID: l.course.ID, ClientID: *input.ClientID, RequestHash: requestHash, StudentID: input.StudentID,
-		AmountMinor: amountMinor, Method: string(input.Method), RefundedOn: refundedOn, Note: strings.TrimSpace(valueOrZero(input.Note)),
+		AmountMinor: amountMinor, Method: string(input.Method), RefundedOn: refundedOn, Note: strings.TrimSpace(optional.GetOrZero(input.Note)),
 		HandedOverBy: *l.actorID, CreatedAt: l.now,
 	})
 	if err != nil {

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/schedule"
@@ -19,8 +20,8 @@ type roster struct {
 
 // loadRoster returns a 404 when a student or group is not in the course.
 func (l *Ledger) loadRoster(ctx context.Context, enrollments []store.Enrollment) (roster, error) {
-	groupIDs := collectIDs(enrollments, func(enrollment store.Enrollment) uuid.UUID { return enrollment.GroupID })
-	students, err := l.loadStudents(ctx, collectIDs(enrollments, getStudentID))
+	groupIDs := collection.MapDistinct(enrollments, func(enrollment store.Enrollment) uuid.UUID { return enrollment.GroupID })
+	students, err := l.loadStudents(ctx, collection.MapDistinct(enrollments, getStudentID))
 	if err != nil {
 		return roster{}, err
 	}

@@ -15,6 +15,7 @@ import (
 	"classtally/server/internal/clock"
 	"classtally/server/internal/database"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -69,7 +70,7 @@ func runOnLedger[Result any](ctx context.Context, s *Service, isDryRun bool, ope
 
 // runCorrection makes or previews a change to one student's ledger. change returns that student.
 func (s *Service) runCorrection(ctx context.Context, dryRun *bool, ledgerVersion *int64, change func(ledger *Ledger) (uuid.UUID, error)) (api.LedgerEffect, error) {
-	return runOnLedger(ctx, s, valueOrZero(dryRun), func(ledger *Ledger) (api.LedgerEffect, error) {
+	return runOnLedger(ctx, s, optional.GetOrZero(dryRun), func(ledger *Ledger) (api.LedgerEffect, error) {
 		studentID, err := change(ledger)
 		if err != nil {
 			return api.LedgerEffect{}, err
@@ -83,8 +84,8 @@ func (s *Service) runCorrection(ctx context.Context, dryRun *bool, ledgerVersion
 
 // requireReason lets a preview go without a reason, since it is shown before the admin types one.
 func requireReason(reason *string, dryRun *bool, field string) (string, error) {
-	text := strings.TrimSpace(valueOrZero(reason))
-	if text == "" && !valueOrZero(dryRun) {
+	text := strings.TrimSpace(optional.GetOrZero(reason))
+	if text == "" && !optional.GetOrZero(dryRun) {
 		return "", problem.Invalid(field, "Enter a reason", fmt.Sprintf("%s is required unless dryRun is true", field))
 	}
 	return text, nil

@@ -10,6 +10,7 @@ import (
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 )
 
 // The values of payment_splits.kind.
@@ -83,8 +84,8 @@ func (l *Ledger) loadCurrentSplits(ctx context.Context, paymentIDs []uuid.UUID) 
 		if splits[entry.PaymentID] == nil {
 			splits[entry.PaymentID] = money.Split{}
 		}
-		recipient := money.Recipient{MembershipID: valueOrZero(entry.MembershipID), SequenceNumber: entry.SequenceNumber}
-		splits[entry.PaymentID][money.SplitKey{Recipient: recipient, GroupID: valueOrZero(entry.GroupID)}] += entry.AmountMinor
+		recipient := money.Recipient{MembershipID: optional.GetOrZero(entry.MembershipID), SequenceNumber: entry.SequenceNumber}
+		splits[entry.PaymentID][money.SplitKey{Recipient: recipient, GroupID: optional.GetOrZero(entry.GroupID)}] += entry.AmountMinor
 	}
 	return splits, err
 }
@@ -118,6 +119,6 @@ func (l *Ledger) deactivateSplit(ctx context.Context, paymentID uuid.UUID) error
 
 func (l *Ledger) subtractSplitEntries(entries []store.PaymentSplit) {
 	for _, entry := range entries {
-		l.pending.totals.addCollected(valueOrZero(entry.MembershipID), valueOrZero(entry.GroupID), entry.EntryDate, -entry.AmountMinor)
+		l.pending.totals.addCollected(optional.GetOrZero(entry.MembershipID), optional.GetOrZero(entry.GroupID), entry.EntryDate, -entry.AmountMinor)
 	}
 }

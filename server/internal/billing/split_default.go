@@ -5,8 +5,10 @@ import (
 
 	"github.com/google/uuid"
 
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 )
 
 // versionAmount is an amount that follows a share version, or the course when that is uuid.Nil.
@@ -25,14 +27,14 @@ type paymentUse struct {
 // loadDefaultSplits returns the default split of each saved payment, in the order of payments.
 func (l *Ledger) loadDefaultSplits(ctx context.Context, payments []store.Payment) ([]money.Split, error) {
 	sums, err := l.queries.SumAllocationsByShareVersion(ctx, store.SumAllocationsByShareVersionParams{
-		CourseID: l.course.ID, PaymentIds: collectIDs(payments, func(payment store.Payment) uuid.UUID { return payment.ID }),
+		CourseID: l.course.ID, PaymentIds: collection.MapDistinct(payments, func(payment store.Payment) uuid.UUID { return payment.ID }),
 	})
 	if err != nil {
 		return nil, err
 	}
 	allocationsByPayment := map[uuid.UUID][]versionAmount{}
 	for _, sum := range sums {
-		allocationsByPayment[sum.PaymentID] = append(allocationsByPayment[sum.PaymentID], versionAmount{valueOrZero(sum.ShareVersionID), sum.AmountMinor})
+		allocationsByPayment[sum.PaymentID] = append(allocationsByPayment[sum.PaymentID], versionAmount{optional.GetOrZero(sum.ShareVersionID), sum.AmountMinor})
 	}
 	uses := make([]paymentUse, len(payments))
 	for index, payment := range payments {
@@ -51,7 +53,7 @@ func (l *Ledger) computeDefaultSplits(ctx context.Context, uses []paymentUse) ([
 	for _, use := range uses {
 		amounts = append(append(amounts, use.allocations...), creditGroups[use.studentID]...)
 	}
-	sharesByVersion, err := l.loadShares(ctx, collectIDs(amounts, func(amount versionAmount) uuid.UUID { return amount.shareVersionID }))
+	sharesByVersion, err := l.loadShares(ctx, collection.MapDistinct(amounts, func(amount versionAmount) uuid.UUID { return amount.shareVersionID }))
 	if err != nil {
 		return nil, err
 	}
@@ -85,7 +87,7 @@ func (l *Ledger) loadCreditGroups(ctx context.Context, uses []paymentUse) (map[u
 	}
 	latestFirst, err := l.queries.ListCreditGroupCandidates(ctx, store.ListCreditGroupCandidatesParams{CourseID: l.course.ID, StudentIds: studentIDs})
 	for _, row := range latestFirst {
-		if !row.StartDate.After(l.today) && !valueOr(row.EndDate, l.today).Before(l.today) {
+		if !row.StartDate.After(l.today) && !optional.GetOr(row.EndDate, l.today).Before(l.today) {
 			groups[row.StudentID] = append(groups[row.StudentID], versionAmount{row.ShareVersionID, row.MonthlyFeeMinor})
 		}
 	}

@@ -8,14 +8,16 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/audit"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
 // resolveSplitLines checks lines that an admin typed, and returns those that are not zero.
 func (l *Ledger) resolveSplitLines(ctx context.Context, inputs []api.SplitLineInput, amountMinor int64) (map[money.Recipient]int64, error) {
-	membershipIDs := collectIDs(inputs, func(line api.SplitLineInput) uuid.UUID { return valueOrZero(line.MembershipID) })
+	membershipIDs := collection.MapDistinct(inputs, func(line api.SplitLineInput) uuid.UUID { return optional.GetOrZero(line.MembershipID) })
 	if len(membershipIDs) != len(inputs) {
 		return nil, problem.Invalid("splits", "Each teacher can have only one line", "splits holds a membershipId twice")
 	}
@@ -26,7 +28,7 @@ func (l *Ledger) resolveSplitLines(ctx context.Context, inputs []api.SplitLineIn
 	lines := map[money.Recipient]int64{}
 	var totalMinor int64
 	for _, input := range inputs {
-		membership, isFound := memberships[valueOrZero(input.MembershipID)]
+		membership, isFound := memberships[optional.GetOrZero(input.MembershipID)]
 		if input.MembershipID != nil && !isFound {
 			return nil, problem.NotFound("teacher")
 		}
@@ -55,7 +57,7 @@ func (l *Ledger) loadMemberships(ctx context.Context, ids []uuid.UUID) (map[uuid
 func (l *Ledger) describeSplitChange(ctx context.Context, before, after money.Split) ([]audit.Change, error) {
 	linesBefore, linesAfter := before.SumByRecipient(), after.SumByRecipient()
 	keys := after.Subtract(before).SortKeys()
-	membershipIDs := collectIDs(keys, func(key money.SplitKey) uuid.UUID { return key.Recipient.MembershipID })
+	membershipIDs := collection.MapDistinct(keys, func(key money.SplitKey) uuid.UUID { return key.Recipient.MembershipID })
 	memberships, err := l.loadMemberships(ctx, membershipIDs)
 
 	var changes []audit.Change

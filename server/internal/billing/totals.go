@@ -7,6 +7,7 @@ import (
 
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 )
 
 // totalChanges accumulates signed changes to the stored totals.
@@ -48,7 +49,7 @@ func (t totalChanges) addBalance(studentID uuid.UUID, changeMinor int64) {
 
 func (t totalChanges) addCharged(charge store.Charge, changeMinor int64) {
 	t.addBalance(charge.StudentID, changeMinor)
-	key := monthKey[uuid.UUID]{valueOrZero(charge.GroupID), charge.Month}
+	key := monthKey[uuid.UUID]{optional.GetOrZero(charge.GroupID), charge.Month}
 	total := t.groups[key]
 	total.chargedMinor += changeMinor
 	t.groups[key] = total

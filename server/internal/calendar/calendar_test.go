@@ -27,6 +27,10 @@ func TestSundayIsWeekdaySeven(t *testing.T) {
 	assert.Equal(t, 7, calendar.NewDate(2027, time.March, 21).Weekday())
 }
 
+func TestWeekOfASundayStartsOnTheMondayBefore(t *testing.T) {
+	assert.Equal(t, "2027-03-15", calendar.NewDate(2027, time.March, 21).WeekStart().String())
+}
+
 func TestNonexistentDateIsRefused(t *testing.T) {
 	_, err := calendar.ParseDate("2027-02-30")
 

@@ -8,6 +8,9 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
+// DaysPerWeek is the length of a week, which starts on Monday.
+const DaysPerWeek = 7
+
 const hoursPerDay = 24
 
 // Date is a calendar day. Dates are comparable with ==. Its text form is YYYY-MM-DD.
@@ -47,6 +50,9 @@ func (d Date) Weekday() int {
 	}
 	return int(d.midnightUTC.Weekday())
 }
+
+// WeekStart returns the Monday of the week that contains d.
+func (d Date) WeekStart() Date { return d.AddDays(1 - d.Weekday()) }
 
 // AddDays returns the date dayCount days later.
 func (d Date) AddDays(dayCount int) Date {

@@ -105,9 +105,3 @@ func HasErrorCode(err error, code string) bool {
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
 	return isPostgresError && postgresError.Code == code
 }
-
-// ViolatesConstraint reports whether err is a violation of the named constraint or unique index.
-func ViolatesConstraint(err error, constraintName string) bool {
-	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	return isPostgresError && postgresError.ConstraintName == constraintName
-}

@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
+	"classtally/server/internal/collection"
 )
 
 const marchQuery = "from=2027-03-01&to=2027-03-31"
@@ -76,8 +77,8 @@ func TestRefundIsListedOnItsOwnDate(t *testing.T) {
 	firstDay := course.listPayments("from=2027-03-01&to=2027-03-01")
 	secondDay := course.listPayments("from=2027-03-02&to=2027-03-02")
 
-	assert.Equal(t, []int64{12000}, mapItems(firstDay.Items, getEntryAmount))
-	assert.Equal(t, []int64{-3000}, mapItems(secondDay.Items, getEntryAmount))
+	assert.Equal(t, []int64{12000}, collection.Map(firstDay.Items, getEntryAmount))
+	assert.Equal(t, []int64{-3000}, collection.Map(secondDay.Items, getEntryAmount))
 }
 
 func TestPagesInterleavePaymentsAndRefundsNewestFirst(t *testing.T) {
@@ -91,8 +92,8 @@ func TestPagesInterleavePaymentsAndRefundsNewestFirst(t *testing.T) {
 	require.NotNil(t, firstPage.NextCursor)
 	lastPage := course.listPayments(marchQuery + "&limit=2&cursor=" + *firstPage.NextCursor)
 
-	assert.Equal(t, []int64{500, -3000}, mapItems(firstPage.Items, getEntryAmount))
-	assert.Equal(t, []int64{12000}, mapItems(lastPage.Items, getEntryAmount))
+	assert.Equal(t, []int64{500, -3000}, collection.Map(firstPage.Items, getEntryAmount))
+	assert.Equal(t, []int64{12000}, collection.Map(lastPage.Items, getEntryAmount))
 	assert.Nil(t, lastPage.NextCursor)
 }
 

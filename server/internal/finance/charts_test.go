@@ -13,7 +13,7 @@ func TestChartHasSixMonthsOfChargedAndCollected(t *testing.T) {
 	t.Parallel()
 	course := createFixture(t)
 	course.RecordPayment(course.studentID, 20000)
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 	course.RecordRefund(course.studentID, 2000)
 
 	actual := apitest.Decode[api.FinanceCharts](course.Admin.Get("/finance/charts?month=2027-04")).Months

@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/apitest"
+	"classtally/server/internal/collection"
 )
 
 func getDebtorName(debtor api.Debtor) string { return debtor.Student.Name }
@@ -22,7 +23,7 @@ func TestDebtIsListedByMonthNewestFirst(t *testing.T) {
 	course := createFixture(t)
 	course.RecordPayment(course.createDebtor("Bella"), 9000)
 	course.RecordPayment(course.studentID, 4000)
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := course.listDebts("")
 
@@ -40,7 +41,7 @@ func TestDebtorHasOneRowForAllGroupsOfChosenMonth(t *testing.T) {
 	course := createFixture(t)
 	course.Enroll(course.studentID, course.CreateGroup(apitest.GroupFixture{Name: "Physics", FeeMinor: 5000}), "2027-03-01")
 	course.RecordPayment(course.studentID, 1000)
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := course.listDebts("month=2027-03").Items
 
@@ -60,15 +61,15 @@ func TestDebtorsPageByAmountThenName(t *testing.T) {
 	require.NotNil(t, firstPage.NextCursor)
 	lastPage := course.listDebts("limit=2&cursor=" + *firstPage.NextCursor)
 
-	assert.Equal(t, []string{"Bella", "Çağla"}, mapItems(firstPage.Items, getDebtorName))
-	assert.Equal(t, []string{"Dana", "Adam"}, mapItems(lastPage.Items, getDebtorName))
+	assert.Equal(t, []string{"Bella", "Çağla"}, collection.Map(firstPage.Items, getDebtorName))
+	assert.Equal(t, []string{"Dana", "Adam"}, collection.Map(lastPage.Items, getDebtorName))
 }
 
 func TestCarriedDebtCountsOnceAndInNoMonth(t *testing.T) {
 	t.Parallel()
 	course := createFixture(t)
 	course.FreezeMonth(course.studentID, "2027-04")
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := course.listDebts("")
 
@@ -80,7 +81,7 @@ func TestCarriedDebtHasItsOriginalMonthAndTeachers(t *testing.T) {
 	t.Parallel()
 	course := createFixture(t)
 	course.FreezeMonth(course.studentID, "2027-04")
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := course.listCarriedDebts("").Items
 
@@ -94,13 +95,13 @@ func TestCarriedDebtsArePaged(t *testing.T) {
 	course := createFixture(t)
 	course.FreezeMonth(course.studentID, "2027-04")
 	course.FreezeMonth(course.createDebtor("Bella"), "2027-04")
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	firstPage := course.listCarriedDebts("limit=1")
 	require.NotNil(t, firstPage.NextCursor)
 	lastPage := course.listCarriedDebts("limit=1&cursor=" + *firstPage.NextCursor)
 
-	actual := mapItems(append(firstPage.Items, lastPage.Items...), func(debt api.CarriedDebt) string { return debt.Student.Name })
+	actual := collection.Map(append(firstPage.Items, lastPage.Items...), func(debt api.CarriedDebt) string { return debt.Student.Name })
 	assert.Equal(t, []string{"Bella", "Adam"}, actual)
 }
 
@@ -108,7 +109,7 @@ func TestReminderHasAmountAndUnpaidMonths(t *testing.T) {
 	t.Parallel()
 	course := createFixture(t)
 	course.RecordPayment(course.studentID, 4000)
-	course.startApril()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := apitest.Decode[api.DebtReminder](course.Admin.Get("/students/" + course.studentID.String() + "/debt-reminder"))
 

@@ -28,14 +28,7 @@ func createFixture(t *testing.T) fixture {
 }
 
 func (f fixture) createDebtor(name string) uuid.UUID {
-	studentID := f.CreateStudent(name)
-	f.Enroll(studentID, f.groupID, "2027-03-01")
-	return studentID
-}
-
-func (f fixture) startApril() {
-	f.SetTime("2027-04-01T08:00:00Z")
-	f.RunJobs()
+	return f.CreateEnrolledStudent(name, f.groupID, "2027-03-01")
 }
 
 func (f fixture) recordPaymentAs(receiver *apitest.Member, method api.PaymentMethod, amountMinor int64) {
@@ -54,12 +47,4 @@ func (f fixture) listDebts(query string) api.DebtList {
 
 func (f fixture) getPayment(paymentID uuid.UUID) api.PaymentDetail {
 	return apitest.Decode[api.PaymentDetail](f.Admin.Get("/payments/" + paymentID.String()))
-}
-
-func mapItems[Item, Value any](items []Item, getValue func(Item) Value) []Value {
-	values := make([]Value, len(items))
-	for index, item := range items {
-		values[index] = getValue(item)
-	}
-	return values
 }

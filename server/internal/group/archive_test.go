@@ -62,8 +62,7 @@ func TestArchivingEndsEnrollmentsAndKeepsDebt(t *testing.T) {
 	course.SetTime("2027-03-09T18:00:00Z")
 
 	archiveGroup(course, group.ID)
-	course.SetTime("2027-04-01T08:00:00Z")
-	course.RunJobs()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	actual := getGroup(course, group.ID)
 	assert.Empty(t, actual.Members)

@@ -73,8 +73,7 @@ func TestFeeFromNextMonthLeavesThisMonth(t *testing.T) {
 	group, _ := createGroupWithMember(course)
 
 	march := updateGroup(course, group.ID, buildFeeChange(group, new(api.ChangeTimingNextMonth)))
-	course.SetTime("2027-04-01T08:00:00Z")
-	course.RunJobs()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	assert.Equal(t, int64(12000), march.Totals.ChargedMinor)
 	assert.Equal(t, int64(15000), getGroup(course, group.ID).Totals.ChargedMinor)

@@ -10,13 +10,12 @@ import (
 	"github.com/google/uuid"
 
 	"classtally/server/api"
+	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/schedule"
 )
-
-const totalBasisPoints = 10000
 
 // setup is who teaches a group and when.
 type setup struct {
@@ -109,10 +108,10 @@ func validateShares(shares []api.GroupShare) error {
 		isListed[share.MembershipID] = true
 		sumBasisPoints += share.ShareBasisPoints
 	}
-	if sumBasisPoints != totalBasisPoints {
+	if sumBasisPoints != money.WholeBasisPoints {
 		return problem.Invalid("teachers",
 			fmt.Sprintf("Shares must total 100. Now %s.", strings.TrimSuffix(money.FormatPercent(sumBasisPoints), "%")),
-			fmt.Sprintf("shareBasisPoints total %d does not equal %d", sumBasisPoints, totalBasisPoints))
+			fmt.Sprintf("shareBasisPoints total %d does not equal %d", sumBasisPoints, money.WholeBasisPoints))
 	}
 	return nil
 }
@@ -136,7 +135,6 @@ func parseSlots(inputs []api.GroupSlot) ([]schedule.Slot, error) {
 
 // describeSlot returns text such as "Tuesday 09:00 to 10:30".
 func describeSlot(slot schedule.Slot) string {
-	const daysPerWeek = 7
-	return fmt.Sprintf("%s %s to %s", time.Weekday(slot.Weekday%daysPerWeek),
+	return fmt.Sprintf("%s %s to %s", time.Weekday(slot.Weekday%calendar.DaysPerWeek),
 		schedule.FormatTime(slot.StartMinute), schedule.FormatTime(slot.StartMinute+slot.DurationMinutes))
 }

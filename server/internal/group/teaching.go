@@ -7,6 +7,8 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/access"
+	"classtally/server/internal/average"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 )
 
@@ -65,11 +67,7 @@ func (s *Service) GetTeachingGroup(ctx context.Context, groupID uuid.UUID) (api.
 }
 
 func listNames(teachers []api.GroupTeacher) []string {
-	names := make([]string, len(teachers))
-	for index, teacher := range teachers {
-		names[index] = teacher.DisplayName
-	}
-	return names
+	return collection.Map(teachers, func(teacher api.GroupTeacher) string { return teacher.DisplayName })
 }
 
 type markTotals struct {
@@ -85,17 +83,9 @@ func (m *markTotals) add(other markTotals) {
 
 func (m *markTotals) toResults() api.TeachingGroupResults {
 	return api.TeachingGroupResults{
-		AttendanceBasisPoints: divideRounded(m.attendedCount*totalBasisPoints, m.markedCount),
-		GradeAverage:          divideRounded(m.scoreTotal, m.gradeCount),
+		AttendanceBasisPoints: average.ComputeRate(m.attendedCount, m.markedCount),
+		GradeAverage:          average.ComputeMean(m.scoreTotal, m.gradeCount),
 	}
-}
-
-// divideRounded returns nil when divisor is 0.
-func divideRounded(dividend, divisor int64) *int {
-	if divisor == 0 {
-		return nil
-	}
-	return new(int((dividend + divisor/2) / divisor))
 }
 
 func loadMarkTotals(ctx context.Context, queries *store.Queries, courseID, groupID uuid.UUID) (map[uuid.UUID]markTotals, error) {

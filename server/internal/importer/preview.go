@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"classtally/server/api"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/importer/roster"
 	"classtally/server/internal/importer/spreadsheet"
 	"classtally/server/internal/money"
@@ -19,24 +20,24 @@ func toPreview(file parsedFile, plan roster.Plan) api.ImportPreview {
 		SheetName:       file.table.SheetName,
 		HeaderRowNumber: file.layout.HeaderRowNumber,
 		HasNameColumn:   file.layout.HasName(),
-		HeadRows: convertAll(head, func(row spreadsheet.Row) api.ImportHeadRow {
+		HeadRows: collection.Map(head, func(row spreadsheet.Row) api.ImportHeadRow {
 			return api.ImportHeadRow{RowNumber: row.Number, Text: roster.DescribeRow(row)}
 		}),
-		Columns: convertAll(file.layout.Columns, func(column roster.Column) api.ImportColumn {
+		Columns: collection.Map(file.layout.Columns, func(column roster.Column) api.ImportColumn {
 			return api.ImportColumn{Header: column.Header, Samples: column.Samples, Field: api.ImportField(column.Field)}
 		}),
-		GroupMatches: convertAll(plan.GroupMatches, toGroupMatch),
-		Students:     convertAll(plan.Students, toStudent),
-		Duplicates: convertAll(plan.Duplicates, func(duplicate roster.Duplicate) api.ImportDuplicate {
+		GroupMatches: collection.Map(plan.GroupMatches, toGroupMatch),
+		Students:     collection.Map(plan.Students, toStudent),
+		Duplicates: collection.Map(plan.Duplicates, func(duplicate roster.Duplicate) api.ImportDuplicate {
 			return api.ImportDuplicate{
 				RowNumber: duplicate.RowNumber, FullName: duplicate.FullName, Reason: duplicate.Reason,
 				IsInFile: duplicate.IsInFile, IsDistinct: duplicate.IsDistinct,
 			}
 		}),
-		InvalidRows: convertAll(plan.InvalidRecords, func(record roster.Record) api.ImportInvalidRow {
+		InvalidRows: collection.Map(plan.InvalidRecords, func(record roster.Record) api.ImportInvalidRow {
 			return api.ImportInvalidRow{RowNumber: record.RowNumber, FullName: record.FullName, Messages: record.Errors}
 		}),
-		SkippedRows: convertAll(skippedRows, func(row roster.SkippedRow) api.ImportSkippedRow {
+		SkippedRows: collection.Map(skippedRows, func(row roster.SkippedRow) api.ImportSkippedRow {
 			return api.ImportSkippedRow{RowNumber: row.RowNumber, Text: row.Text, Reason: row.Reason}
 		}),
 		Totals: computeTotals(plan),
@@ -46,7 +47,7 @@ func toPreview(file parsedFile, plan roster.Plan) api.ImportPreview {
 func toGroupMatch(match *roster.GroupMatch) api.ImportGroupMatch {
 	return api.ImportGroupMatch{
 		Name: match.Name, RowCount: match.RowCount, IsResolved: match.IsResolved,
-		Groups: convertAll(match.Groups, func(group roster.Group) api.NamedReference {
+		Groups: collection.Map(match.Groups, func(group roster.Group) api.NamedReference {
 			return api.NamedReference{ID: group.ID, Name: group.Name}
 		}),
 	}
@@ -55,7 +56,7 @@ func toGroupMatch(match *roster.GroupMatch) api.ImportGroupMatch {
 func toStudent(student *roster.Student) api.ImportStudent {
 	return api.ImportStudent{
 		RowNumbers: student.ListRowNumbers(), FullName: student.FullName, Phone: student.Phone, ParentPhone: student.ParentPhone,
-		GroupNames:          convertAll(student.ListGroups(), func(group roster.Group) string { return group.Name }),
+		GroupNames:          collection.Map(student.ListGroups(), func(group roster.Group) string { return group.Name }),
 		DiscountBasisPoints: student.GetDiscount(), OpeningBalanceMinor: student.SumOpeningBalance(),
 	}
 }
@@ -72,13 +73,4 @@ func computeTotals(plan roster.Plan) api.ImportTotals {
 		}
 	}
 	return totals
-}
-
-// convertAll never returns nil, which would be encoded as null.
-func convertAll[Source, Target any](values []Source, convert func(Source) Target) []Target {
-	converted := make([]Target, len(values))
-	for index, value := range values {
-		converted[index] = convert(value)
-	}
-	return converted
 }

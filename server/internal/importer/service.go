@@ -20,6 +20,7 @@ import (
 	"classtally/server/internal/database"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/importer/roster"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
 )
@@ -167,7 +168,7 @@ func (s *Service) addStudents(
 }
 
 func includesCurrentMonth(options api.ImportOptions) bool {
-	return options.BalanceIncludesCurrentMonth != nil && *options.BalanceIncludesCurrentMonth
+	return optional.GetOrZero(options.BalanceIncludesCurrentMonth)
 }
 
 func (s *Service) recordImport(ctx context.Context, queries *store.Queries, admin access.Member, totals api.ImportTotals, options api.ImportOptions) error {

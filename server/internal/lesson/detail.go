@@ -8,11 +8,10 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/access"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/problem"
 )
-
-const daysPerWeek = 7
 
 // GetLesson returns a lesson with its roster and topics. The caller must be an admin or one of the
 // lesson's teachers.
@@ -40,9 +39,9 @@ func (s *Service) GetAgenda(ctx context.Context, weekOf *calendar.Date) (api.Les
 		return api.LessonAgenda{}, err
 	}
 	today := member.Course.DateOf(s.clock.Now())
-	agenda := api.LessonAgenda{FirstDate: getMonday(today), LastDate: today.AddDays(daysPerWeek)}
+	agenda := api.LessonAgenda{FirstDate: today.WeekStart(), LastDate: today.AddDays(calendar.DaysPerWeek)}
 	if weekOf != nil {
-		agenda = api.LessonAgenda{FirstDate: getMonday(*weekOf), LastDate: getMonday(*weekOf).AddDays(daysPerWeek - 1)}
+		agenda = api.LessonAgenda{FirstDate: weekOf.WeekStart(), LastDate: weekOf.WeekStart().AddDays(calendar.DaysPerWeek - 1)}
 	}
 	rows, err := s.db.ListAgendaLessons(ctx, store.ListAgendaLessonsParams{
 		CourseID: member.Course.ID, MembershipID: member.ID,
@@ -55,18 +54,16 @@ func (s *Service) GetAgenda(ctx context.Context, weekOf *calendar.Date) (api.Les
 	return agenda, err
 }
 
-func getMonday(date calendar.Date) calendar.Date { return date.AddDays(1 - date.Weekday()) }
-
 // loadDetails takes three queries, however many rows there are.
 func loadDetails(
 	ctx context.Context, queries *store.Queries, course access.Course, rows []store.LessonSummary,
 ) (details []api.LessonDetail, topicsByGroupID map[string][]api.LessonTopic, err error) {
-	groupIDs := collectIDs(rows, func(row store.LessonSummary) uuid.UUID { return row.GroupID })
+	groupIDs := collection.MapDistinct(rows, func(row store.LessonSummary) uuid.UUID { return row.GroupID })
 	teachersByGroupID, err := listGroupTeachers(ctx, queries, course.ID, groupIDs...)
 	if err != nil {
 		return nil, nil, err
 	}
-	rostersByLessonID, err := listRosters(ctx, queries, course.ID, collectIDs(rows, func(row store.LessonSummary) uuid.UUID { return row.ID }))
+	rostersByLessonID, err := listRosters(ctx, queries, course.ID, collection.MapDistinct(rows, func(row store.LessonSummary) uuid.UUID { return row.ID }))
 	if err != nil {
 		return nil, nil, err
 	}

@@ -10,6 +10,7 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/schedule"
 )
@@ -58,7 +59,7 @@ func checkGroupIsFree(ctx context.Context, queries *store.Queries, lesson store.
 // checkTeacherIsFree warns when the lesson's teacher has another group at the same time, unless
 // the admin has confirmed that.
 func checkTeacherIsFree(ctx context.Context, queries *store.Queries, lesson store.Lesson, allowsDoubleBooking *bool) error {
-	if allowsDoubleBooking != nil && *allowsDoubleBooking {
+	if optional.GetOrZero(allowsDoubleBooking) {
 		return nil
 	}
 	others, err := listOverlappingLessons(ctx, queries, lesson)

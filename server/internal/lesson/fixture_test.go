@@ -63,9 +63,7 @@ func (f *fixture) createTaughtGroup(name string, teacher *apitest.Member, weekda
 }
 
 func (f *fixture) enrollNewStudent(name string) uuid.UUID {
-	studentID := f.CreateStudent(name)
-	f.Enroll(studentID, f.groupID, today)
-	return studentID
+	return f.CreateEnrolledStudent(name, f.groupID, today)
 }
 
 func (f *fixture) getEnrollmentPath(studentID uuid.UUID, suffix string) string {

@@ -10,12 +10,13 @@ import (
 
 	"classtally/server/internal/access"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/schedule"
 )
 
 // horizonDayCount is how many days after today have their lessons generated.
-const horizonDayCount = 8 * daysPerWeek
+const horizonDayCount = 8 * calendar.DaysPerWeek
 
 // GenerateDueLessons extends the lessons of each course whose day has changed since the last run.
 // It is safe to run on several replicas at once.
@@ -109,7 +110,7 @@ func loadGroupSchedules(
 	if err != nil {
 		return nil, err
 	}
-	groupIDs := collectIDs(groups, func(group store.ListGroupsToGenerateRow) uuid.UUID { return group.ID })
+	groupIDs := collection.MapDistinct(groups, func(group store.ListGroupsToGenerateRow) uuid.UUID { return group.ID })
 	teachersByGroupID, err := listGroupTeachers(ctx, queries, courseID, groupIDs...)
 	if err != nil {
 		return nil, err

@@ -31,8 +31,7 @@ func TestJobExtendsTheScheduleAsDaysPass(t *testing.T) {
 	f := createFixture(t)
 	f.RunJobs()
 
-	f.SetTime(nextMonday + "T00:00:00Z")
-	f.RunJobs()
+	f.RunJobsAt(nextMonday + "T00:00:00Z")
 
 	assert.Equal(t, []string{"2027-05-03"}, listDates(f.listLessons(f.groupID, "2027-04-27", "2027-12-31")))
 }

@@ -10,7 +10,9 @@ import (
 
 	"classtally/server/api"
 	"classtally/server/internal/access"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -96,7 +98,7 @@ func checkStudentIDs(items []api.AttendanceSyncItem) error {
 func loadSyncState(
 	ctx context.Context, queries *store.Queries, member access.Member, input api.AttendanceSyncInput, now time.Time,
 ) (*syncState, error) {
-	lessonIDs := collectIDs(input.Items, func(item api.AttendanceSyncItem) uuid.UUID { return item.LessonID })
+	lessonIDs := collection.MapDistinct(input.Items, func(item api.AttendanceSyncItem) uuid.UUID { return item.LessonID })
 	lessons, err := lockLessons(ctx, queries, member, lessonIDs)
 	if err != nil {
 		return nil, err
@@ -155,9 +157,5 @@ func rejectEdit(edit edit, refusal *problem.Error) api.AttendanceSyncResult {
 }
 
 func (e edit) getFieldKey() fieldKey {
-	key := fieldKey{lessonID: e.LessonID, field: e.Field}
-	if e.StudentID != nil {
-		key.studentID = *e.StudentID
-	}
-	return key
+	return fieldKey{lessonID: e.LessonID, field: e.Field, studentID: optional.GetOrZero(e.StudentID)}
 }

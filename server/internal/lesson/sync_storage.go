@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"classtally/server/api"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 )
 
@@ -14,7 +15,7 @@ type editTargets map[store.ListLessonEditTargetsRow]bool
 
 func loadEditTargets(ctx context.Context, queries *store.Queries, courseID uuid.UUID, lessons []store.Lesson) (editTargets, error) {
 	rows, err := queries.ListLessonEditTargets(ctx, store.ListLessonEditTargetsParams{
-		CourseID: courseID, GroupIds: collectIDs(lessons, func(lesson store.Lesson) uuid.UUID { return lesson.GroupID }),
+		CourseID: courseID, GroupIds: collection.MapDistinct(lessons, func(lesson store.Lesson) uuid.UUID { return lesson.GroupID }),
 	})
 	targets := make(editTargets, len(rows))
 	for _, row := range rows {
@@ -94,17 +95,4 @@ func writeSingleField(ctx context.Context, queries *store.Queries, courseID uuid
 	default:
 		return queries.SetLessonNotes(ctx, store.SetLessonNotesParams{CourseID: courseID, ID: key.lessonID, Notes: edit.Notes})
 	}
-}
-
-// collectIDs returns the distinct ids of values, in the order of their first appearance.
-func collectIDs[Value any](values []Value, getID func(Value) uuid.UUID) []uuid.UUID {
-	ids := make([]uuid.UUID, 0, len(values))
-	seenIDs := make(map[uuid.UUID]bool, len(values))
-	for _, value := range values {
-		if id := getID(value); !seenIDs[id] {
-			seenIDs[id] = true
-			ids = append(ids, id)
-		}
-	}
-	return ids
 }

@@ -36,8 +36,7 @@ func createPrivacyFixture(t *testing.T) privacyFixture {
 	f := createStartedFixture(t)
 	colleague := f.CreateTeacher("Secret Colleague")
 	otherGroupID := f.createTaughtGroup("Secret Group", colleague, monday)
-	otherStudentID := f.CreateStudent("Secret Student")
-	f.Enroll(otherStudentID, otherGroupID, today)
+	otherStudentID := f.CreateEnrolledStudent("Secret Student", otherGroupID, today)
 	f.Enroll(f.adamID, otherGroupID, today)
 	otherLessonID := f.CreateDoneLesson(apitest.DoneLessonFixture{
 		GroupID: otherGroupID, TeacherID: colleague.ID, Date: today, TopicID: new(f.createTopic(otherGroupID, "Secret Topic")),

@@ -36,15 +36,12 @@ func createFixture(t *testing.T, configure ...func(*app.Dependencies)) *fixture 
 }
 
 func (f *fixture) enrollStudent(name string) uuid.UUID {
-	studentID := f.CreateStudent(name)
-	f.Admin.Post("/enrollments", apitest.JSON{"studentId": studentID, "groupId": f.groupID, "startDate": "2027-03-01"}).RequireSuccess()
-	return studentID
+	return f.CreateEnrolledStudent(name, f.groupID, "2027-03-01")
 }
 
 // runJobsAt takes a time of day on the lesson's date.
 func (f *fixture) runJobsAt(timeOfDay string) {
-	f.SetTime("2027-03-02T" + timeOfDay + ":00Z")
-	f.RunJobs()
+	f.RunJobsAt("2027-03-02T" + timeOfDay + ":00Z")
 }
 
 func (f *fixture) listPushedTokens() []string {

@@ -15,9 +15,8 @@ import (
 )
 
 const (
-	daysPerWeek = 7
 	// upcomingDayCount covers the weeks for which lessons are generated.
-	upcomingDayCount    = 8 * daysPerWeek
+	upcomingDayCount    = 8 * calendar.DaysPerWeek
 	upcomingLessonCount = 4
 )
 
@@ -30,7 +29,7 @@ func (s *Service) GetSchedule(ctx context.Context, studentID uuid.UUID, weekStar
 	}
 	rows, err := s.db.ListPortalLessons(ctx, store.ListPortalLessonsParams{
 		CourseID: code.Course.ID, StudentIds: []uuid.UUID{studentID},
-		FirstDate: &weekStart, LastDate: new(weekStart.AddDays(daysPerWeek - 1)),
+		FirstDate: &weekStart, LastDate: new(weekStart.AddDays(calendar.DaysPerWeek - 1)),
 	})
 	items := make([]api.PortalLessonDetail, len(rows))
 	for index, row := range rows {

@@ -104,3 +104,12 @@ func TooLarge(title, detail string) *Error {
 func Unavailable(title, detail string) *Error {
 	return &Error{Status: http.StatusServiceUnavailable, Code: "unavailable", Title: title, Detail: detail}
 }
+
+// Abbreviate shortens a user's text so that a message can quote it.
+func Abbreviate(text string) string {
+	const maxLength = 40
+	if characters := []rune(text); len(characters) > maxLength {
+		return string(characters[:maxLength]) + "…"
+	}
+	return text
+}

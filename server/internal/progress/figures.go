@@ -5,11 +5,10 @@ import (
 	"slices"
 
 	"classtally/server/api"
+	"classtally/server/internal/average"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
 )
-
-const fullBasisPoints = 10_000
 
 // LoadAttendance counts the marks of done lessons. A late student attended.
 func (r *Reader) LoadAttendance(ctx context.Context) (api.ProgressAttendance, error) {
@@ -24,7 +23,7 @@ func (r *Reader) LoadAttendance(ctx context.Context) (api.ProgressAttendance, er
 		AbsentCount:     counts.AbsentCount,
 		AttendedCount:   attendedCount,
 		MarkedCount:     markedCount,
-		RateBasisPoints: divideRounded(attendedCount*fullBasisPoints, markedCount),
+		RateBasisPoints: average.ComputeRate(attendedCount, markedCount),
 	}, err
 }
 
@@ -40,7 +39,7 @@ func (r *Reader) LoadGradeTrend(ctx context.Context, gradeCount int) (api.Progre
 		scoreTotal += row.Score
 	}
 	slices.Reverse(grades)
-	return api.ProgressGradeTrend{Items: grades, Average: divideRounded(scoreTotal, len(grades))}, err
+	return api.ProgressGradeTrend{Items: grades, Average: average.ComputeMean(scoreTotal, len(grades))}, err
 }
 
 // LoadExamResults returns the exams in which the student has a score, newest first.
@@ -84,12 +83,4 @@ func (r *Reader) loadSyllabuses(ctx context.Context) ([]api.ProgressSyllabus, er
 		}
 	}
 	return syllabuses, err
-}
-
-// divideRounded rounds the quotient of non-negative operands half up. It is nil for a zero divisor.
-func divideRounded(dividend, divisor int) *int {
-	if divisor == 0 {
-		return nil
-	}
-	return new((2*dividend + divisor) / (2 * divisor))
 }

@@ -8,6 +8,7 @@ import (
 	"classtally/server/api"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -77,10 +78,7 @@ func NewReader(ctx context.Context, queries *store.Queries, filter Filter) (*Rea
 
 // LoadProgress returns every figure, with the marks of month, or of the current month when nil.
 func (r *Reader) LoadProgress(ctx context.Context, month *calendar.Month) (api.StudentProgress, error) {
-	progress := api.StudentProgress{Student: r.student, Groups: r.visibleGroups, Month: r.filter.Today.Month()}
-	if month != nil {
-		progress.Month = *month
-	}
+	progress := api.StudentProgress{Student: r.student, Groups: r.visibleGroups, Month: optional.GetOr(month, r.filter.Today.Month())}
 	var err error
 	if progress.Attendance, err = r.LoadAttendance(ctx); err != nil {
 		return api.StudentProgress{}, err

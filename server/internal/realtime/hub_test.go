@@ -81,12 +81,6 @@ func requireCloseCode(t *testing.T, socket *websocket.Conn, expected int) {
 	assert.True(t, websocket.IsCloseError(err, expected), "error: %v", err)
 }
 
-func recordPayment(course *apitest.Course, studentID uuid.UUID) {
-	course.Admin.Post("/payments", apitest.JSON{
-		"clientId": apitest.GenerateClientID(), "studentId": studentID, "amountMinor": 1000, "method": "cash",
-	}).RequireSuccess()
-}
-
 func TestPaymentThroughOneReplicaReachesSocketOnOther(t *testing.T) {
 	t.Parallel()
 	course := apitest.CreateTestCourse(t)
@@ -94,7 +88,7 @@ func TestPaymentThroughOneReplicaReachesSocketOnOther(t *testing.T) {
 	startHub(t, replica)
 	socket := openSocket(t, course.Admin.Via(replica))
 
-	recordPayment(course, course.CreateStudent("Adam Novak"))
+	course.RecordPayment(course.CreateStudent("Adam Novak"), 1000)
 
 	assert.Contains(t, readTopics(t, course, socket), realtime.TopicLedger)
 }
@@ -105,7 +99,7 @@ func TestPaymentReachesParentOfStudent(t *testing.T) {
 	studentID := course.CreateStudent("Adam Novak")
 	socket := openSocket(t, course.SignInAsParent(studentID))
 
-	recordPayment(course, studentID)
+	course.RecordPayment(studentID, 1000)
 
 	assert.Equal(t, []realtime.Topic{realtime.TopicLedger}, readTopics(t, course, socket))
 }
@@ -118,7 +112,7 @@ func TestPaymentReachesNobodyWhoCannotSeeIt(t *testing.T) {
 	teacherSocket := openSocket(t, course.CreateTeacher("Nora Hale").Client)
 	otherAdminSocket := openSocket(t, otherCourse.Admin.Client)
 
-	recordPayment(course, course.CreateStudent("Adam Novak"))
+	course.RecordPayment(course.CreateStudent("Adam Novak"), 1000)
 
 	assert.Empty(t, readTopics(t, course, otherParentSocket))
 	assert.Empty(t, readTopics(t, course, teacherSocket))

@@ -17,7 +17,7 @@ func createDebtFixture(t *testing.T) (fixture, api.DebtList) {
 	f := createFixture(t)
 	f.recordMarchPayments()
 	f.FreezeMonth(f.bella, "2027-04")
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	return f, apitest.Decode[api.DebtList](f.Admin.Get("/debts"))
 }
 

@@ -78,8 +78,7 @@ func (s *Service) exportDocument(
 		return format.render(ctx, doc, output)
 	})
 	if unsupported, isUnsupported := errors.AsType[*pdf.UnsupportedTextError](err); isUnsupported {
-		const maxQuotedLength = 40
-		title := fmt.Sprintf("A PDF can't show the letters in “%s”. The Excel file shows them correctly.", truncateText(unsupported.Text, maxQuotedLength))
+		title := fmt.Sprintf("A PDF can't show the letters in “%s”. The Excel file shows them correctly.", problem.Abbreviate(unsupported.Text))
 		return File{}, problem.Unprocessable("pdf_unsupported_script", title, unsupported.Error())
 	}
 	return file, err

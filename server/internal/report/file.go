@@ -62,11 +62,3 @@ func buildFileName(name, extension string) string {
 	safeName = strings.ToValidUTF8(safeName[:min(len(safeName), maxNameSizeBytes)], "")
 	return strings.TrimRight(safeName, " -") + "." + extension
 }
-
-// truncateText shortens text to maxLength characters and an ellipsis.
-func truncateText(text string, maxLength int) string {
-	if characters := []rune(text); len(characters) > maxLength {
-		return string(characters[:maxLength]) + "…"
-	}
-	return text
-}

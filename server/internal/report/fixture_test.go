@@ -40,11 +40,6 @@ func createFixture(t *testing.T) fixture {
 	return f
 }
 
-func (f fixture) startApril() {
-	f.SetTime("2027-04-01T08:00:00Z")
-	f.RunJobs()
-}
-
 // selection names a report and its filters. An empty filter is left out.
 type selection struct {
 	reportType api.ReportType

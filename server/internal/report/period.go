@@ -66,7 +66,7 @@ type chartAxis struct {
 
 // buildChartAxis chooses the smallest unit that gives p a readable number of bars.
 func (p period) buildChartAxis() chartAxis {
-	const maxDayCount, maxWeekCount, maxMonthCount, daysPerWeek = 31, 14, 24, 7
+	const maxDayCount, maxWeekCount, maxMonthCount = 31, 14, 24
 	dayCount := p.last.DaysSince(p.first) + 1
 	countMonths := func(date calendar.Date) int {
 		start, end := p.first.At(0, time.UTC), date.At(0, time.UTC)
@@ -79,9 +79,9 @@ func (p period) buildChartAxis() chartAxis {
 	case dayCount <= maxDayCount:
 		axis.unit, labelLayout = "day", "2"
 		axis.getIndex = func(date calendar.Date) int { return date.DaysSince(p.first) }
-	case dayCount <= maxWeekCount*daysPerWeek:
+	case dayCount <= maxWeekCount*calendar.DaysPerWeek:
 		axis.unit, labelLayout = "week", "2 Jan"
-		axis.getIndex = func(date calendar.Date) int { return (date.DaysSince(p.first) + p.first.Weekday() - 1) / daysPerWeek }
+		axis.getIndex = func(date calendar.Date) int { return date.DaysSince(p.first.WeekStart()) / calendar.DaysPerWeek }
 	case countMonths(p.last) < maxMonthCount:
 		axis.unit, labelLayout, axis.getIndex = "month", "Jan", countMonths
 	default:

@@ -24,7 +24,7 @@ func TestStatementExplainsEveryEntry(t *testing.T) {
 	f.VoidPayment(f.RecordPayment(dana, 500).ID)
 	f.RecordPayment(dana, 5000)
 	f.RecordRefund(dana, 1400)
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.FreezeMonth(dana, "2027-04")
 
 	actual := reporttest.ReadPDF(t, f.Admin.Post("/students/"+dana.String()+"/statement/export", pdfInput).Body)

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"classtally/server/internal/average"
 	"classtally/server/internal/report/document"
 )
 
@@ -18,10 +19,11 @@ func buildTotals(columns []document.Column, values ...document.Value) []document
 // computeMean returns total / count, rounded half up, or an empty value when count is 0. total
 // must not be negative.
 func computeMean(newValue func(int) document.Value, total int64, count int) document.Value {
-	if count == 0 {
+	mean := average.ComputeMean(total, int64(count))
+	if mean == nil {
 		return document.Value{}
 	}
-	return newValue(int((2*total + int64(count)) / (2 * int64(count))))
+	return newValue(*mean)
 }
 
 func joinNonEmpty(separator string, parts ...string) string {

@@ -42,7 +42,7 @@ func TestBreakdownNamesTheOtherOpenMonths(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.collectFee()
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 
 	expected := []api.SalaryOpenMonth{{Month: apitest.ParseMonth("2027-03"), RemainingMinor: 20000}}
 	assert.Equal(t, expected, f.getBreakdown(f.nora.ID, "2027-04").OpenMonths)
@@ -54,7 +54,7 @@ func TestMovedMoneyNamesTheOtherTeacher(t *testing.T) {
 	omar := f.CreateTeacher("Omar Reyes")
 	f.RecordPayment(f.enrollStudent(f.groupID), 100000)
 	f.reassignGroup(omar.ID, api.ChangeTimingNextMonth)
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 
 	noraEntries, omarEntries := f.listEntries(f.nora.ID, "month=2027-04").Items, f.listEntries(omar.ID, "month=2027-04").Items
 
@@ -71,7 +71,7 @@ func TestRefundIsANegativeEntryInItsOwnMonth(t *testing.T) {
 	f := createFixture(t)
 	studentID := f.enrollStudent(f.groupID)
 	f.RecordPayment(studentID, 103000)
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 
 	f.RecordRefund(studentID, 3000)
 

@@ -64,19 +64,12 @@ func (f fixture) reassignGroup(teacherID uuid.UUID, appliesFrom api.ChangeTiming
 
 // enrollStudent returns a new student who has been in the group since 1 March.
 func (f fixture) enrollStudent(groupID uuid.UUID) uuid.UUID {
-	studentID := f.CreateStudent("Adam Novak")
-	f.Enroll(studentID, groupID, "2027-03-01")
-	return studentID
+	return f.CreateEnrolledStudent("Adam Novak", groupID, "2027-03-01")
 }
 
 // collectFee has a new student of Nora's group pay 500, which earns her 200.
 func (f fixture) collectFee() api.PaymentRecord {
 	return f.RecordPayment(f.enrollStudent(f.groupID), 50000)
-}
-
-func (f fixture) startApril() {
-	f.SetTime("2027-04-01T08:00:00Z")
-	f.RunJobs()
 }
 
 func (f fixture) listSalaries(month string) api.SalaryList {

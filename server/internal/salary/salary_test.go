@@ -27,7 +27,7 @@ func TestPercentSalaryIsRoundedOncePerMonth(t *testing.T) {
 
 	f.RecordPayment(studentID, 1)
 	f.RecordPayment(studentID, 1)
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.RecordPayment(studentID, 2)
 
 	actual := f.getSalary(f.nora.ID, "2027-03")
@@ -64,7 +64,7 @@ func TestNewTermsLeaveEarlierMonths(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.collectFee()
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.collectFee()
 
 	f.changeTerms(f.nora.ID, "2027-04", buildPercentTerms(5000))
@@ -78,7 +78,7 @@ func TestRunningTotalCoversEveryMonthAndMode(t *testing.T) {
 	f := createFixture(t)
 	f.collectFee()
 	f.recordPayout(f.buildPayout(5000))
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.changeTerms(f.nora.ID, "2027-04", buildLessonTerms(2500))
 	f.collectFee()
 	f.CreateDoneLesson(apitest.DoneLessonFixture{GroupID: f.groupID, TeacherID: f.nora.ID, Date: "2027-04-01"})
@@ -93,7 +93,7 @@ func TestEarlierOverpaymentLowersTheSuggestedPayout(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.recordOverride(5000)
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.collectFee()
 
 	actual := f.getSalary(f.nora.ID, "2027-04")
@@ -144,7 +144,7 @@ func TestOldDebtCreditsADeactivatedTeacher(t *testing.T) {
 	studentID := f.enrollStudent(f.groupID)
 	f.reassignGroup(f.Admin.ID, api.ChangeTimingNextMonth)
 	f.Admin.Post("/teachers/"+f.nora.ID.String()+"/deactivate", nil).RequireSuccess()
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 
 	f.RecordPayment(studentID, 50000)
 
@@ -157,7 +157,7 @@ func TestDeactivatedTeacherIsListedUntilSettled(t *testing.T) {
 	f.collectFee()
 	f.reassignGroup(f.Admin.ID, api.ChangeTimingNextMonth)
 	f.Admin.Post("/teachers/"+f.nora.ID.String()+"/deactivate", nil).RequireSuccess()
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	require.Len(t, f.listSalaries("2027-04").Items, 1)
 
 	f.recordPayout(f.buildPayout(20000))
@@ -170,7 +170,7 @@ func TestMonthlySalariesCoverOnlyTheirRange(t *testing.T) {
 	f := createFixture(t)
 	f.collectFee()
 	f.recordPayout(f.buildPayout(5000))
-	f.startApril()
+	f.RunJobsAt("2027-04-01T08:00:00Z")
 	f.collectFee()
 	march := apitest.ParseMonth("2027-03")
 

@@ -25,8 +25,8 @@ func (o Occurrence) StartIn(location *time.Location) time.Time {
 func ListOccurrences(slots []Slot, firstDate, lastDate calendar.Date) []Occurrence {
 	var occurrences []Occurrence
 	for _, slot := range slots {
-		date := firstDate.AddDays(wrapAround(slot.Weekday-firstDate.Weekday(), daysPerWeek))
-		for ; !date.After(lastDate); date = date.AddDays(daysPerWeek) {
+		date := firstDate.AddDays(wrapAround(slot.Weekday-firstDate.Weekday(), calendar.DaysPerWeek))
+		for ; !date.After(lastDate); date = date.AddDays(calendar.DaysPerWeek) {
 			occurrences = append(occurrences, Occurrence{Date: date, Slot: slot})
 		}
 	}

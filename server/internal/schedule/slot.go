@@ -4,13 +4,14 @@ package schedule
 import (
 	"fmt"
 	"time"
+
+	"classtally/server/internal/calendar"
 )
 
 const (
 	minutesPerHour = 60
 	minutesPerDay  = 24 * minutesPerHour
-	daysPerWeek    = 7
-	minutesPerWeek = daysPerWeek * minutesPerDay
+	minutesPerWeek = calendar.DaysPerWeek * minutesPerDay
 
 	timeLayout = "15:04"
 )

@@ -53,8 +53,7 @@ func TestEntriesAreNewestFirstWithARunningBalance(t *testing.T) {
 	fixture.recordMoney("/payments", 12000)
 	fixture.SetTime("2027-03-02T08:00:00Z")
 	fixture.recordMoney("/refunds", 1000)
-	fixture.SetTime("2027-04-01T08:00:00Z")
-	fixture.RunJobs()
+	fixture.RunJobsAt("2027-04-01T08:00:00Z")
 
 	statement := fixture.getStatement()
 

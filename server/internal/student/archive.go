@@ -10,6 +10,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 )
 
 // ArchiveStudent archives a student and ends their enrollments. Repeating it changes nothing.
@@ -28,7 +29,7 @@ func (s *Service) setActive(ctx context.Context, studentID uuid.UUID, input api.
 		return effect, err
 	}
 	now := s.clock.Now()
-	err = billing.RunOrPreview(ctx, s.db, admin.Course, now, getOrDefault(input.DryRun, false), func(queries *store.Queries) error {
+	err = billing.RunOrPreview(ctx, s.db, admin.Course, now, optional.GetOrZero(input.DryRun), func(queries *store.Queries) error {
 		edit, err := beginEdit(ctx, queries, admin, now, studentID, input.LedgerVersion)
 		if err != nil {
 			return err

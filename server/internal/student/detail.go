@@ -9,6 +9,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/collection"
 	"classtally/server/internal/database/store"
 	"classtally/server/internal/money"
 	"classtally/server/internal/problem"
@@ -46,7 +47,7 @@ func loadDetail(ctx context.Context, queries *store.Queries, courseID, studentID
 		ID: student.ID, FullName: student.FullName, Phone: student.Phone,
 		ParentName: student.ParentName, ParentPhone: student.ParentPhone,
 		DiscountBasisPoints: student.DiscountBasisPoints, IsActive: student.Active, Version: student.Version,
-		BalanceMinor: row.BalanceMinor, UnpaidMonths: toMonths(row.UnpaidMonthStarts),
+		BalanceMinor: row.BalanceMinor, UnpaidMonths: collection.Map(row.UnpaidMonthStarts, calendar.Date.Month),
 		Enrollments: make([]api.StudentEnrollment, len(enrollments)), CurrentMonthCharges: chargeStatus,
 	}
 	for index, enrollment := range enrollments {
@@ -67,7 +68,7 @@ func toEnrollment(row store.ListStudentDetailEnrollmentsRow, discountBasisPoints
 		StartPricing:       toPricing(enrollment.StartPricing, enrollment.StartAmountMinor),
 		EndPricing:         toPricing(enrollment.EndPricing, enrollment.EndAmountMinor),
 		MonthlyChargeMinor: money.ComputeCharge(row.MonthlyFeeMinor, discountBasisPoints, 1, 1),
-		FrozenMonths:       toMonths(row.FrozenMonthStarts),
+		FrozenMonths:       collection.Map(row.FrozenMonthStarts, calendar.Date.Month),
 	}
 }
 
@@ -90,12 +91,4 @@ func toPricing(mode string, amountMinor int64) api.MonthPricing {
 		pricing.AmountMinor = &amountMinor
 	}
 	return pricing
-}
-
-func toMonths(firstDays []calendar.Date) []calendar.Month {
-	months := make([]calendar.Month, len(firstDays))
-	for index, firstDay := range firstDays {
-		months[index] = firstDay.Month()
-	}
-	return months
 }

@@ -12,6 +12,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 	"classtally/server/internal/realtime"
 )
@@ -74,22 +75,22 @@ func (e *studentEdit) save(ctx context.Context, changes api.StudentLedgerChanges
 // applyChanges ends enrollments before the discount changes, so that a discount for next month
 // does not reprice the month that is left, and starts them after it, so that they get the new one.
 func (e *studentEdit) applyChanges(ctx context.Context, changes api.StudentLedgerChanges) error {
-	for _, leave := range getOrDefault(changes.Leaves, nil) {
+	for _, leave := range optional.GetOrZero(changes.Leaves) {
 		if err := e.endEnrollment(ctx, leave); err != nil {
 			return err
 		}
 	}
-	timing := getOrDefault(changes.DiscountTiming, api.ChangeTimingNextMonth)
-	if err := e.changeDiscount(ctx, getOrDefault(changes.DiscountBasisPoints, 0), timing); err != nil {
+	timing := optional.GetOr(changes.DiscountTiming, api.ChangeTimingNextMonth)
+	if err := e.changeDiscount(ctx, optional.GetOrZero(changes.DiscountBasisPoints), timing); err != nil {
 		return err
 	}
-	if err := e.createEnrollments(ctx, getOrDefault(changes.Joins, nil)); err != nil {
+	if err := e.createEnrollments(ctx, optional.GetOrZero(changes.Joins)); err != nil {
 		return err
 	}
-	if err := e.applyFreezes(ctx, "unfreezes", getOrDefault(changes.Unfreezes, nil), e.ledger.UnfreezeMonth); err != nil {
+	if err := e.applyFreezes(ctx, "unfreezes", optional.GetOrZero(changes.Unfreezes), e.ledger.UnfreezeMonth); err != nil {
 		return err
 	}
-	return e.applyFreezes(ctx, "freezes", getOrDefault(changes.Freezes, nil), e.ledger.FreezeMonth)
+	return e.applyFreezes(ctx, "freezes", optional.GetOrZero(changes.Freezes), e.ledger.FreezeMonth)
 }
 
 func (e *studentEdit) endEnrollment(ctx context.Context, leave api.StudentLeave) error {

@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/phone"
 	"classtally/server/internal/problem"
 )
@@ -125,5 +126,5 @@ func parseContact(fullName string, phoneNumber, parentName, parentPhone *string)
 }
 
 func collapseSpaces(text *string) string {
-	return strings.Join(strings.Fields(getOrDefault(text, "")), " ")
+	return strings.Join(strings.Fields(optional.GetOrZero(text)), " ")
 }

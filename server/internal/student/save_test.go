@@ -157,8 +157,7 @@ func TestArchivedStudentIsNotChargedAgain(t *testing.T) {
 	course.SetTime("2027-03-31T08:00:00Z")
 
 	course.Admin.Post(getPath(student)+"/archive", apitest.JSON{}).RequireSuccess()
-	course.SetTime("2027-04-01T08:00:00Z")
-	course.RunJobs()
+	course.RunJobsAt("2027-04-01T08:00:00Z")
 
 	assert.Equal(t, int64(10000), getStudent(course, student).BalanceMinor)
 }

@@ -12,6 +12,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/optional"
 	"classtally/server/internal/paging"
 	"classtally/server/internal/problem"
 )
@@ -51,8 +52,8 @@ func (s *Service) SearchStudents(ctx context.Context, params api.SearchStudentsP
 	}
 	search := studentSearch{
 		courseID: admin.Course.ID, today: admin.Course.DateOf(s.clock.Now()),
-		patterns: buildPatterns(getOrDefault(params.Query, "")), groupID: params.GroupID,
-		filter: getOrDefault(params.Filter, api.StudentFilterActive), after: after, limit: paging.GetLimit(params.Limit),
+		patterns: buildPatterns(optional.GetOrZero(params.Query)), groupID: params.GroupID,
+		filter: optional.GetOr(params.Filter, api.StudentFilterActive), after: after, limit: paging.GetLimit(params.Limit),
 	}
 	findIDs := s.findMatchingIDs
 	if len(search.patterns) == 0 && search.groupID == nil {

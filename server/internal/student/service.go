@@ -16,11 +16,3 @@ type Service struct {
 func NewService(db *database.DB, clock clock.Clock) *Service {
 	return &Service{db: db, clock: clock}
 }
-
-// getOrDefault returns the value of an optional field, or fallback when it is absent.
-func getOrDefault[Value any](optional *Value, fallback Value) Value {
-	if optional == nil {
-		return fallback
-	}
-	return *optional
-}

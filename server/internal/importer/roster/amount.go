@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/internal/importer/spreadsheet"
 	"classtally/server/internal/money"
+	"classtally/server/internal/problem"
 )
 
 var (
@@ -56,16 +57,16 @@ func (p amountParser) parseAmount(cell spreadsheet.Cell) (amountMinor int64, mes
 	value, isStored := parseStoredNumber(cell.Raw)
 	if isStored && cell.IsFormattedNumber() {
 		if displayedDatePattern.MatchString(cell.Text) {
-			return 0, fmt.Sprintf("“%s” is a date, not an amount", abbreviate(cell.Text))
+			return 0, fmt.Sprintf("“%s” is a date, not an amount", problem.Abbreviate(cell.Text))
 		}
 	} else if !isStored || !strings.ContainsAny(cell.Raw, "eE") {
 		if value, message = p.parseText(cell.Raw); message != "" {
-			return 0, fmt.Sprintf("“%s” %s", abbreviate(cell.Raw), message)
+			return 0, fmt.Sprintf("“%s” %s", problem.Abbreviate(cell.Raw), message)
 		}
 	}
 	amountMinor, ok := scaleAndRound(value, p.currency.MinorUnitDigits, money.MaxAmountMinor)
 	if !ok {
-		return 0, fmt.Sprintf("“%s” is too large an amount", abbreviate(cell.Text))
+		return 0, fmt.Sprintf("“%s” is too large an amount", problem.Abbreviate(cell.Text))
 	}
 	return amountMinor, ""
 }

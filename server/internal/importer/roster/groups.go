@@ -6,6 +6,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+
+	"classtally/server/internal/problem"
 )
 
 // Group is an active group of the course.
@@ -88,9 +90,9 @@ func (r *groupResolver) resolveGroups(record Record) (groups []Group, message st
 
 	switch {
 	case !match.IsResolved && len(r.groupsByKey[key]) > 1:
-		return nil, fmt.Sprintf("Several groups are named “%s”", abbreviate(record.GroupName))
+		return nil, fmt.Sprintf("Several groups are named “%s”", problem.Abbreviate(record.GroupName))
 	case !match.IsResolved:
-		return nil, fmt.Sprintf("There is no group “%s”", abbreviate(record.GroupName))
+		return nil, fmt.Sprintf("There is no group “%s”", problem.Abbreviate(record.GroupName))
 	case len(match.Groups) > 1 && record.OpeningBalanceMinor > 0:
 		return nil, "It is unclear which group the debt is for. Give each group its own row"
 	default:

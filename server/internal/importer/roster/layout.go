@@ -9,6 +9,7 @@ import (
 
 	"classtally/server/internal/importer/spreadsheet"
 	"classtally/server/internal/phone"
+	"classtally/server/internal/problem"
 )
 
 const sampleCount = 3
@@ -56,7 +57,7 @@ func DescribeRow(row spreadsheet.Row) string {
 			values = append(values, cell.Text)
 		}
 	}
-	return abbreviate(strings.Join(values, " · "))
+	return problem.Abbreviate(strings.Join(values, " · "))
 }
 
 // ScoreSheet rates how much the first rows of a sheet look like a list of students.
@@ -145,20 +146,11 @@ func collectSamples(rows []spreadsheet.Row, columnIndex int) []string {
 	samples := []string{}
 	for _, row := range rows {
 		if text := row.GetCell(columnIndex).Text; text != "" {
-			samples = append(samples, abbreviate(text))
+			samples = append(samples, problem.Abbreviate(text))
 		}
 		if len(samples) == sampleCount {
 			break
 		}
 	}
 	return samples
-}
-
-// abbreviate shortens a value that is quoted in a message or a sample.
-func abbreviate(text string) string {
-	const maxLength = 40
-	if characters := []rune(text); len(characters) > maxLength {
-		return string(characters[:maxLength]) + "…"
-	}
-	return text
 }

@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/importer/spreadsheet"
 	"classtally/server/internal/money"
 	"classtally/server/internal/phone"
+	"classtally/server/internal/problem"
 )
 
 // maxNameLength is the bound of the contract's Name schema.
@@ -64,9 +65,9 @@ func parsePhone(cell spreadsheet.Cell) (number, message string) {
 	case number == "" || number == "0":
 		return "", ""
 	case scientificNumberPattern.MatchString(number):
-		return "", fmt.Sprintf("The phone number “%s” has lost its digits. Format the column as text, or use the Excel file", abbreviate(number))
+		return "", fmt.Sprintf("The phone number “%s” has lost its digits. Format the column as text, or use the Excel file", problem.Abbreviate(number))
 	case !phone.IsValid(number):
-		return "", fmt.Sprintf("“%s” is not one phone number", abbreviate(number))
+		return "", fmt.Sprintf("“%s” is not one phone number", problem.Abbreviate(number))
 	default:
 		return number, ""
 	}
@@ -84,7 +85,7 @@ func parseDiscount(cell spreadsheet.Cell) (basisPoints int, message string) {
 		percent, ok = parseEitherDecimal(digits)
 	}
 	if !ok {
-		return 0, fmt.Sprintf("The discount “%s” is not a percentage", abbreviate(cell.Text))
+		return 0, fmt.Sprintf("The discount “%s” is not a percentage", problem.Abbreviate(cell.Text))
 	}
 	if stored, isStored := parseStoredNumber(cell.Raw); isStored && cell.IsFormattedNumber() {
 		percent = resolveStoredPercent(stored.Abs(stored), percent, hasPercentSign)
@@ -93,9 +94,9 @@ func parseDiscount(cell spreadsheet.Cell) (basisPoints int, message string) {
 	scaled, ok := scaleAndRound(percent, 2, money.WholeBasisPoints)
 	switch {
 	case !ok || (isNegative && scaled != 0):
-		return 0, fmt.Sprintf("The discount %s is outside 0 to 100", abbreviate(cell.Text))
+		return 0, fmt.Sprintf("The discount %s is outside 0 to 100", problem.Abbreviate(cell.Text))
 	case !hasPercentSign && percent.Sign() > 0 && percent.Cmp(big.NewRat(1, 1)) < 0:
-		return 0, fmt.Sprintf("The discount %s can be read in two ways. Write it with a %% sign", abbreviate(cell.Text))
+		return 0, fmt.Sprintf("The discount %s can be read in two ways. Write it with a %% sign", problem.Abbreviate(cell.Text))
 	default:
 		return int(scaled), ""
 	}

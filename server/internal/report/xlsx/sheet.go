@@ -10,6 +10,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"classtally/server/internal/calendar"
+	"classtally/server/internal/money"
 	"classtally/server/internal/report/document"
 )
 
@@ -117,7 +118,7 @@ func (s *sheet) convertValue(value document.Value) any {
 	case document.KindAmount:
 		return float64(value.Number) / math.Pow10(s.workbook.document.Currency.MinorUnitDigits)
 	case document.KindPercent:
-		return float64(value.Number) / 10000
+		return float64(value.Number) / money.WholeBasisPoints
 	case document.KindScore:
 		return float64(value.Number) / 100
 	case document.KindDate, document.KindMonth:
