@@ -73,7 +73,9 @@ export function SplitEditor({
       {message === undefined ? (
         <View className="flex-row items-center gap-1.5">
           <Icon name="checkmark-circle" size={17} color="success" />
-          <Text variant="caption">Adds up to {formatMoney(totalMinor)}</Text>
+          <Text variant="caption" className="shrink">
+            Adds up to {formatMoney(totalMinor)}
+          </Text>
         </View>
       ) : (
         <FieldError message={message} />

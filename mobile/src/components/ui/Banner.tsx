@@ -8,6 +8,7 @@ import { TextButton } from './TextButton';
 import { TintedView } from './TintedView';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -35,6 +36,7 @@ export function Banner({
   onPress,
   action,
 }: BannerProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const banner = (
     <TintedView
       tone={tone}

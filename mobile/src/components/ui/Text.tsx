@@ -24,11 +24,18 @@ function getFontSize(variant: TextVariant, children: ReactNode): number {
   return fontSize * Math.max(0.65, Math.min(1, fullSizeLength / children.length));
 }
 
+/**
+ * iOS shrinks fitted text to 4 points when its frame is lower than its line by even a rounding
+ * error. A line that ends between two pixels gets a frame that is rounded up.
+ */
+const fittedLineHeightReduction = 0.1;
+
 export function Text({
   variant = 'body',
   color = variant === 'caption' ? 'muted' : 'text',
   align,
   isStruck = false,
+  adjustsFontSizeToFit = variant in figureLengths,
   style,
   children,
   ...textProps
@@ -38,7 +45,7 @@ export function Text({
   return (
     <NativeText
       numberOfLines={isFigure ? 1 : undefined}
-      adjustsFontSizeToFit={isFigure}
+      adjustsFontSizeToFit={adjustsFontSizeToFit}
       minimumFontScale={0.5}
       maxFontSizeMultiplier={typography[variant].fontSize >= 20 ? 1.3 : 1.8}
       style={[
@@ -47,6 +54,9 @@ export function Text({
           color: foregroundColor,
           fontSize: getFontSize(variant, children),
           includeFontPadding: false,
+        },
+        adjustsFontSizeToFit && {
+          lineHeight: typography[variant].lineHeight - fittedLineHeightReduction,
         },
         align && { textAlign: align },
         isStruck && { textDecorationLine: 'line-through' },

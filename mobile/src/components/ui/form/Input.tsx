@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { fontFamilies } from '@/theme/tokens';
@@ -14,7 +14,10 @@ export function Input({ style, ...inputProps }: InputProps): ReactElement {
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accentText}
+      // Android fills a selection with this colour as it is; iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? `${colors.accentText}55` : colors.accentText}
+      selectionHandleColor={colors.accentText}
+      cursorColor={colors.accentText}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={1.8}
       style={[

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radii } from '@/theme/tokens';
@@ -24,6 +24,8 @@ const ConfirmContext = createContext<Confirm | undefined>(undefined);
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions>();
   const resolveRef = useRef<(isConfirmed: boolean) => void>(undefined);
+  // On iOS Paper nests two views, so a percentage would be relative to the dialog's own height.
+  const maxHeight = useWindowDimensions().height * 0.8;
 
   const confirm = useCallback<Confirm>((nextOptions) => {
     Keyboard.dismiss();
@@ -47,7 +49,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
           <Dialog
             visible
             onDismiss={() => handleAnswer(false)}
-            style={{ borderRadius: radii.hero, maxHeight: '85%' }}
+            style={{ borderRadius: radii.hero, maxHeight }}
           >
             <View role="alertdialog" aria-label={options.title} className="shrink gap-2 px-6 pb-6">
               <Text variant="heading" accessibilityRole="header">

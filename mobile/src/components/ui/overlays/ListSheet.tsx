@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,24 @@ interface ListSheetProps<Item> extends SheetProps, Pick<ListPlaceholderProps, 'q
   footer?: ReactNode;
 }
 
+/**
+ * Holds its text inside the sheet's portal. A prop arrives there a commit late, and TextInput
+ * would first write the previous text back, which moves the caret and ends a composition.
+ */
+function SheetSearchField({ value, onChangeText, ...fieldProps }: SearchFieldProps): ReactElement {
+  const [text, setText] = useState(value);
+  return (
+    <SearchField
+      {...fieldProps}
+      value={text}
+      onChangeText={(nextText) => {
+        setText(nextText);
+        onChangeText(nextText);
+      }}
+    />
+  );
+}
+
 /** A tall bottom sheet with a virtualized list, an optional search field and a pinned footer. */
 export function ListSheet<Item>({
   items = [],
@@ -36,7 +54,7 @@ export function ListSheet<Item>({
     <SheetFrame {...sheetProps} isTall>
       <View className="gap-3.5 px-5 pb-2">
         <SheetHeader {...sheetProps} />
-        {search && <SearchField {...search} />}
+        {search && <SheetSearchField {...search} />}
       </View>
       <BottomSheetFlatList
         data={items}

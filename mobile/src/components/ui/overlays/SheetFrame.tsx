@@ -26,6 +26,11 @@ interface SheetFrameProps extends Omit<SheetProps, 'subtitle'> {
 
 const animationConfig = { duration: 220 };
 const tallSnapPoints = ['94%'];
+/**
+ * The least space above a sheet. When the keyboard resizes the container, the library ignores a
+ * move to position 0, which would leave the end of a full-height sheet under the keyboard.
+ */
+const topGap = 8;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { colors } = useTheme();
@@ -51,6 +56,7 @@ function AnimatedSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [maxSheetHeight, setMaxSheetHeight] = useState<number>();
   // The library also reports the end of a close that the owner requested. That must not reach the
   // owner, who may have opened another sheet with the same state by then.
   const dismissRef = useRef<() => void>(undefined);
@@ -79,7 +85,16 @@ function AnimatedSheet({
       behavior="padding"
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
-      <View role="dialog" aria-modal aria-label={title} aria-hidden={!isOpen} className="flex-1">
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        aria-hidden={!isOpen}
+        className="flex-1"
+        onLayout={(event) =>
+          setMaxSheetHeight(event.nativeEvent.layout.height - insets.top - topGap)
+        }
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -87,7 +102,8 @@ function AnimatedSheet({
           snapPoints={isTall ? tallSnapPoints : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose
-          topInset={insets.top + 8}
+          topInset={insets.top}
+          maxDynamicContentSize={maxSheetHeight}
           animationConfigs={animationConfig}
           onClose={() => dismissRef.current?.()}
           backdropComponent={Backdrop}

@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -10,6 +11,7 @@ import { triggerHaptic } from '../haptics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { Action } from '../types';
+import { useAnnouncement } from '../useAnnouncement';
 
 type ShowToast = (message: string, action?: Action) => void;
 
@@ -40,6 +42,8 @@ const ToastContext = createContext<Toaster | undefined>(undefined);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const [toast, setToast] = useState<Toast>();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  useAnnouncement(toast?.message);
 
   const toaster = useMemo((): Toaster => {
     const createShowToast =
@@ -72,7 +76,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
                 textColor: colors.accentText,
               }
             }
-            wrapperStyle={{ bottom: bottomOffset }}
+            wrapperStyle={{ bottom: bottomOffset + keyboardHeight }}
             style={{
               backgroundColor: colors.surface,
               borderColor: colors.border,
