@@ -37,7 +37,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The app is in English, which Android would mirror on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

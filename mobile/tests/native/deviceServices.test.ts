@@ -71,6 +71,12 @@ test('shared bytes are written under a name without path characters', async () =
   expect(fileContents.get(expectedUri)).toEqual(report.bytes);
 });
 
+test('a shared file name has no character that Android refuses in a URI', async () => {
+  await sharing.shareFile({ ...report, fileName: 'Math[A]x^2.pdf' });
+
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toBe('cache/shared/Math-A-x-2.pdf');
+});
+
 test('a printed document is shared under its own name', async () => {
   fileContents.set('cache/random.pdf', report.bytes);
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'cache/random.pdf', numberOfPages: 1 });

@@ -5,7 +5,8 @@ import { Share } from 'react-native';
 
 import type { Printing, Sharing } from '../types';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
+/** Includes `[`, `]` and `^`, which expo-file-system leaves unescaped and java.net.URI refuses. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]^\s]+/g;
 
 export const systemSharing: Sharing = {
   async shareText(message) {
