@@ -96,7 +96,7 @@ func loadEmptyPlan(ctx context.Context, queries *store.Queries, courseID uuid.UU
 		return nil, err
 	}
 	today := course.DateOf(now)
-	plan := &generationPlan{course: course, today: today, lastDate: today.AddDays(horizonDayCount)}
+	plan := &generationPlan{course: course, now: now, today: today, lastDate: today.AddDays(horizonDayCount)}
 	plan.closedRanges, err = queries.ListOverlappingClosedRanges(ctx, store.ListOverlappingClosedRangesParams{
 		CourseID: courseID, FromDate: plan.today, ToDate: plan.lastDate,
 	})

@@ -3,6 +3,7 @@ package lesson
 import (
 	"cmp"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -24,6 +25,7 @@ type groupSchedule struct {
 // generationPlan collects the writes that bring lessons in line with their groups. It does no I/O.
 type generationPlan struct {
 	course          access.Course
+	now             time.Time
 	today, lastDate calendar.Date
 	closedRanges    []store.ClosedRange
 
@@ -122,8 +124,12 @@ func (p *generationPlan) updateLesson(group groupSchedule, lesson store.Lesson, 
 	}
 }
 
+// isChangeable is false once a scheduled lesson's start window has opened: it may have been started
+// offline, and the queued items need its id, time and teacher.
 func (p *generationPlan) isChangeable(lesson store.Lesson) bool {
-	return !hasStarted(lesson) && !lesson.LessonDate.Before(p.today)
+	opensAt, _ := getStartWindow(lesson.ScheduledStart, lesson.LessonDate, p.course.Location)
+	mayHaveStarted := hasStarted(lesson) || (lesson.State == stateScheduled && !p.now.Before(opensAt))
+	return !mayHaveStarted && !lesson.LessonDate.Before(p.today)
 }
 
 // hasOneOffChange reports whether an admin added, moved, reassigned or cancelled this very lesson.

@@ -84,7 +84,7 @@ func getNoticeKind(before, after store.Lesson) (kind api.NotificationKind, hasNo
 }
 
 func lockLessons(ctx context.Context, queries *store.Queries, member access.Member, lessonIDs []uuid.UUID) ([]store.Lesson, error) {
-	return queries.LockVisibleLessons(ctx, store.LockVisibleLessonsParams{
+	return queries.LockEditableLessons(ctx, store.LockEditableLessonsParams{
 		CourseID: member.Course.ID, Ids: lessonIDs, ViewerID: getViewerID(member),
 	})
 }

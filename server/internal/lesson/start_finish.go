@@ -36,6 +36,10 @@ func (s *Service) StartLesson(ctx context.Context, lessonID uuid.UUID, input api
 			lesson.TopicID = input.TopicID
 		}
 		lesson.State, lesson.StartedAt = stateInProgress, &startedAt
+		if !member.IsAdmin() && member.ID == lesson.TeacherMembershipID && !lesson.HasSubstitute {
+			// A teacher who has since left the group must not become a substitute, with read access.
+			return nil
+		}
 		return assignTeacher(ctx, queries, lesson, new(chooseTeacherID(member, *lesson, input.TeacherID)))
 	})
 }

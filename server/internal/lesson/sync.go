@@ -47,7 +47,7 @@ type syncState struct {
 }
 
 // SyncAttendance applies edits in order and answers each one. The caller must be an admin or a
-// teacher; an item of a lesson that the caller may not see is rejected.
+// teacher; an item of a lesson that the caller may not edit is rejected.
 func (s *Service) SyncAttendance(ctx context.Context, input api.AttendanceSyncInput) (api.AttendanceSyncResultList, error) {
 	member, err := access.RequireStaff(ctx)
 	if err != nil {

@@ -105,10 +105,12 @@ JOIN memberships ON memberships.id = group_teachers.membership_id
 WHERE group_teachers.course_id = @course_id AND group_teachers.group_id = ANY(sqlc.arg(group_ids)::uuid[])
 ORDER BY group_teachers.share_basis_points DESC, memberships.sequence_number;
 
--- name: LockVisibleLessons :many
+-- name: LockEditableLessons :many
+-- The visible lessons, and those still assigned to a teacher who has left the group and may have
+-- taught them offline.
 SELECT * FROM lessons
 WHERE lessons.course_id = @course_id AND id = ANY(sqlc.arg(ids)::uuid[])
-  AND (sqlc.narg(viewer_id)::uuid IS NULL OR EXISTS (
+  AND (sqlc.narg(viewer_id)::uuid IS NULL OR teacher_membership_id = sqlc.narg(viewer_id) OR EXISTS (
       SELECT FROM lesson_teachers
       WHERE lesson_teachers.lesson_id = lessons.id AND lesson_teachers.membership_id = sqlc.narg(viewer_id)))
 ORDER BY id
