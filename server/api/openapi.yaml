@@ -3123,13 +3123,16 @@ components:
             $ref: "#/components/schemas/LedgerCharge"
     ChargeInput:
       description: The charge credits the teachers of groupId, or the course when that is absent. month is
-        the current one when absent, and never a later one.
+        the current one when absent, and never a later one. A repeated clientId returns the first
+        result, whatever its ledgerVersion.
       type: object
       required:
         - studentId
         - description
         - amountMinor
       properties:
+        clientId:
+          $ref: "#/components/schemas/ClientId"
         studentId:
           $ref: "#/components/schemas/Uuid"
         description:
@@ -3791,6 +3794,8 @@ components:
           $ref: "#/components/schemas/BasisPoints"
     GroupJoining:
       description: Students to enroll. Their first month is prorated when pricing is absent.
+        firstBillingMonth is by default the month of startDate, or the current one when that is
+        later.
       type: object
       required:
         - studentIds
@@ -3805,6 +3810,8 @@ components:
             $ref: "#/components/schemas/Uuid"
         startDate:
           $ref: "#/components/schemas/LocalDate"
+        firstBillingMonth:
+          $ref: "#/components/schemas/YearMonth"
         pricing:
           $ref: "#/components/schemas/MonthPricing"
     GroupLeaving:
@@ -3827,7 +3834,8 @@ components:
           $ref: "#/components/schemas/MonthPricing"
     GroupInput:
       description: An update requires version. Without appliesFrom, a changed fee or shares apply from
-        this month unless one of its charges has a payment.
+        this month unless one of its charges has a payment. A creation that repeats a clientId
+        returns the first group; an update or a preview ignores it.
       type: object
       required:
         - name
@@ -3836,6 +3844,8 @@ components:
         - teachers
         - slots
       properties:
+        clientId:
+          $ref: "#/components/schemas/ClientId"
         name:
           $ref: "#/components/schemas/Name"
         subject:
@@ -6534,12 +6544,15 @@ components:
           items:
             $ref: "#/components/schemas/StudentFreeze"
     StudentInput:
+      description: A creation that repeats a clientId returns the first student. An update ignores it.
       allOf:
         - $ref: "#/components/schemas/StudentLedgerChanges"
         - type: object
           required:
             - fullName
           properties:
+            clientId:
+              $ref: "#/components/schemas/ClientId"
             fullName:
               $ref: "#/components/schemas/Name"
             phone:

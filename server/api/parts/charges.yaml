@@ -71,10 +71,12 @@ components:
     ChargeInput:
       description: >-
         The charge credits the teachers of groupId, or the course when that is absent. month is the
-        current one when absent, and never a later one.
+        current one when absent, and never a later one. A repeated clientId returns the first
+        result, whatever its ledgerVersion.
       type: object
       required: [studentId, description, amountMinor]
       properties:
+        clientId: { $ref: '#/components/schemas/ClientId' }
         studentId: { $ref: '#/components/schemas/Uuid' }
         description: { $ref: '#/components/schemas/Name' }
         amountMinor: { $ref: '#/components/schemas/PositiveAmountMinor' }

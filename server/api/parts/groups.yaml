@@ -119,7 +119,9 @@ components:
         membershipId: { $ref: '#/components/schemas/Uuid' }
         shareBasisPoints: { $ref: '#/components/schemas/BasisPoints' }
     GroupJoining:
-      description: Students to enroll. Their first month is prorated when pricing is absent.
+      description: >-
+        Students to enroll. Their first month is prorated when pricing is absent. firstBillingMonth
+        is by default the month of startDate, or the current one when that is later.
       type: object
       required: [studentIds, startDate]
       properties:
@@ -130,6 +132,7 @@ components:
           uniqueItems: true
           items: { $ref: '#/components/schemas/Uuid' }
         startDate: { $ref: '#/components/schemas/LocalDate' }
+        firstBillingMonth: { $ref: '#/components/schemas/YearMonth' }
         pricing: { $ref: '#/components/schemas/MonthPricing' }
     GroupLeaving:
       description: Members whose last day is endDate. That month is prorated when pricing is absent.
@@ -147,10 +150,12 @@ components:
     GroupInput:
       description: >-
         An update requires version. Without appliesFrom, a changed fee or shares apply from this
-        month unless one of its charges has a payment.
+        month unless one of its charges has a payment. A creation that repeats a clientId returns the
+        first group; an update or a preview ignores it.
       type: object
       required: [name, subject, monthlyFeeMinor, teachers, slots]
       properties:
+        clientId: { $ref: '#/components/schemas/ClientId' }
         name: { $ref: '#/components/schemas/Name' }
         subject: { type: string, maxLength: 120 }
         monthlyFeeMinor: { $ref: '#/components/schemas/AmountMinor' }

@@ -236,11 +236,13 @@ components:
         freezes:
           { type: array, maxItems: 50, items: { $ref: '#/components/schemas/StudentFreeze' } }
     StudentInput:
+      description: A creation that repeats a clientId returns the first student. An update ignores it.
       allOf:
         - $ref: '#/components/schemas/StudentLedgerChanges'
         - type: object
           required: [fullName]
           properties:
+            clientId: { $ref: '#/components/schemas/ClientId' }
             fullName: { $ref: '#/components/schemas/Name' }
             phone: { $ref: '#/components/schemas/StudentPhone' }
             parentName: { type: string, maxLength: 120 }

@@ -13,6 +13,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/calendar"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/idempotency"
 	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
@@ -46,10 +47,24 @@ func (s *Service) ListStudentCharges(ctx context.Context, studentID uuid.UUID) (
 	return api.LedgerChargeList{Items: items}, err
 }
 
-// CreateCharge adds a one-off charge.
+// CreateCharge adds a one-off charge, once per client id. The ledger version cannot tell a retry,
+// since the app reloads its preview after a lost response.
 func (s *Service) CreateCharge(ctx context.Context, input api.ChargeInput) (api.LedgerEffect, error) {
-	return s.runCorrection(ctx, input.DryRun, input.LedgerVersion, func(ledger *Ledger) (uuid.UUID, error) {
-		return input.StudentID, ledger.createOneOffCharge(ctx, input)
+	isDryRun, ledgerVersion := optional.GetOrZero(input.DryRun), input.LedgerVersion
+	input.LedgerVersion = nil
+	if isDryRun {
+		input.ClientID = nil
+	}
+	return runOnLedger(ctx, s, isDryRun, func(ledger *Ledger) (api.LedgerEffect, error) {
+		return idempotency.RunOnce(ctx, ledger.queries, ledger.course.ID, input.ClientID, input, func() (api.LedgerEffect, error) {
+			if err := ledger.CheckVersion(ctx, input.StudentID, ledgerVersion); err != nil {
+				return api.LedgerEffect{}, err
+			}
+			if err := ledger.createOneOffCharge(ctx, input); err != nil {
+				return api.LedgerEffect{}, err
+			}
+			return ledger.FinishWithEffect(ctx, input.StudentID)
+		})
 	})
 }
 

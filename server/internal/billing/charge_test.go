@@ -88,3 +88,16 @@ func TestFrozenChargeCannotBeAdjusted(t *testing.T) {
 
 	assert.Equal(t, "charge_not_active", response.RequireProblem(http.StatusConflict).Code)
 }
+
+func TestRepeatedOneOffChargeReturnsTheFirstResult(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	input := api.ChargeInput{ClientID: new(apitest.GenerateClientID()), StudentID: f.studentID, Description: "Books", AmountMinor: 1000}
+	expected := apitest.Decode[api.LedgerEffect](f.Admin.Post("/charges", input))
+	input.LedgerVersion = new(f.previewPayment(nil).LedgerVersion)
+
+	actual := apitest.Decode[api.LedgerEffect](f.Admin.Post("/charges", input))
+
+	assert.Equal(t, expected, actual)
+	assert.Equal(t, int64(1000), f.getBalance())
+}

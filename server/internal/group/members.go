@@ -28,14 +28,19 @@ func (e editor) changeMembers(ctx context.Context, groupID uuid.UUID, input api.
 	if joining := input.Joining; joining != nil {
 		enrollments := make([]billing.NewEnrollment, len(joining.StudentIds))
 		for index, studentID := range joining.StudentIds {
-			enrollments[index] = billing.NewEnrollment{StudentID: studentID, GroupID: groupID, StartDate: joining.StartDate, Pricing: joining.Pricing}
+			enrollments[index] = billing.NewEnrollment{
+				StudentID: studentID, GroupID: groupID, StartDate: joining.StartDate,
+				FirstBillingMonth: joining.FirstBillingMonth, Pricing: joining.Pricing,
+			}
 		}
 		enrollmentIDs, err := e.ledger.CreateEnrollments(ctx, enrollments)
 		if err != nil {
 			return nil, err
 		}
 		firstBillingMonth := joining.StartDate.Month()
-		if joining.StartDate.Before(e.today) {
+		if joining.FirstBillingMonth != nil {
+			firstBillingMonth = *joining.FirstBillingMonth
+		} else if joining.StartDate.Before(e.today) {
 			firstBillingMonth = e.today.Month()
 		}
 		changed[firstBillingMonth] = append(changed[firstBillingMonth], enrollmentIDs...)

@@ -10,6 +10,7 @@ import (
 	"classtally/server/internal/audit"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/idempotency"
 	"classtally/server/internal/lesson"
 	"classtally/server/internal/problem"
 )
@@ -26,24 +27,35 @@ func (r saveResult) hasNewTeachersOrSlots() bool {
 	return !haveSameElements(r.before.teachers, r.after.teachers) || !haveSameElements(r.before.slots, r.after.slots)
 }
 
-// SaveGroup updates the group with groupID, or creates one when groupID is nil.
+// SaveGroup updates the group with groupID, or creates one, once per client id, when groupID is nil.
 func (s *Service) SaveGroup(ctx context.Context, groupID *uuid.UUID, input api.GroupInput) (api.GroupDetail, error) {
-	var result saveResult
+	if groupID != nil {
+		input.ClientID = nil
+	}
+	var savedID uuid.UUID
 	err := s.runEditor(ctx, false, func(e editor) (err error) {
-		if result, err = e.saveGroup(ctx, groupID, input); err != nil {
-			return err
-		}
-		if result.hasNewTeachersOrSlots() {
-			if err := lesson.RegenerateGroupLessons(ctx, e.queries, e.courseID, result.groupID, e.now); err != nil {
-				return err
-			}
-		}
-		return e.publishChange(ctx, result.groupID, result.before.listTeacherIDs()...)
+		savedID, err = idempotency.RunOnce(ctx, e.queries, e.courseID, input.ClientID, input, func() (uuid.UUID, error) {
+			return e.saveGroupAndLessons(ctx, groupID, input)
+		})
+		return err
 	})
 	if err != nil {
 		return api.GroupDetail{}, err
 	}
-	return s.GetGroup(ctx, result.groupID)
+	return s.GetGroup(ctx, savedID)
+}
+
+func (e editor) saveGroupAndLessons(ctx context.Context, groupID *uuid.UUID, input api.GroupInput) (uuid.UUID, error) {
+	result, err := e.saveGroup(ctx, groupID, input)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if result.hasNewTeachersOrSlots() {
+		if err := lesson.RegenerateGroupLessons(ctx, e.queries, e.courseID, result.groupID, e.now); err != nil {
+			return uuid.Nil, err
+		}
+	}
+	return result.groupID, e.publishChange(ctx, result.groupID, result.before.listTeacherIDs()...)
 }
 
 // PreviewGroup runs SaveGroup's changes in a transaction that is rolled back, and describes them.

@@ -134,3 +134,31 @@ func TestKnownDoubleBookingIsNotRepeatedForARename(t *testing.T) {
 
 	assert.Empty(t, previewUpdate(course, group.ID, input).DoubleBookings)
 }
+
+func TestRepeatedCreationReturnsTheFirstGroup(t *testing.T) {
+	t.Parallel()
+	course := createCourse(t)
+	input := buildInput(course.Admin.ID)
+	input.ClientID = new(apitest.GenerateClientID())
+	expected := createGroup(course, input)
+
+	actual := createGroup(course, input)
+
+	assert.Equal(t, expected.ID, actual.ID)
+	assert.Len(t, listGroups(course, api.GroupFilterActive).Items, 1)
+}
+
+func TestMembersAreChargedFromTheChosenMonth(t *testing.T) {
+	t.Parallel()
+	course := createCourse(t)
+	february := apitest.ParseMonth("2027-02")
+	input := buildInput(course.Admin.ID)
+	input.Joining = &api.GroupJoining{
+		StudentIds: []uuid.UUID{course.CreateStudent("Adam")}, StartDate: apitest.ParseDate("2027-01-11"), FirstBillingMonth: &february,
+	}
+
+	preview := apitest.Decode[api.GroupPreview](course.Admin.Post("/group-previews", input))
+
+	require.Len(t, preview.MemberCharges, 1)
+	assert.Equal(t, february, preview.MemberCharges[0].Month)
+}

@@ -28,16 +28,18 @@ type studentEdit struct {
 	isNew   bool
 }
 
-func beginCreation(ctx context.Context, queries *store.Queries, admin access.Member, now time.Time, details contact) (*studentEdit, error) {
+// beginCreation locks the ledger. The edit has no student until insertStudent.
+func beginCreation(ctx context.Context, queries *store.Queries, admin access.Member, now time.Time) (*studentEdit, error) {
 	ledger, err := billing.Begin(ctx, queries, admin, now)
-	if err != nil {
-		return nil, err
-	}
-	student, err := queries.InsertStudent(ctx, store.InsertStudentParams{
-		CourseID: admin.Course.ID, FullName: details.fullName, Phone: details.phone,
-		ParentName: details.parentName, ParentPhone: details.parentPhone, CreatedAt: now,
+	return &studentEdit{queries: queries, ledger: ledger, admin: admin, now: now, isNew: true}, err
+}
+
+func (e *studentEdit) insertStudent(ctx context.Context, details contact) (err error) {
+	e.student, err = e.queries.InsertStudent(ctx, store.InsertStudentParams{
+		CourseID: e.admin.Course.ID, FullName: details.fullName, Phone: details.phone,
+		ParentName: details.parentName, ParentPhone: details.parentPhone, CreatedAt: e.now,
 	})
-	return &studentEdit{queries: queries, ledger: ledger, admin: admin, now: now, student: student, isNew: true}, err
+	return err
 }
 
 // beginEdit locks a student. ledgerVersion is that of the preview that the admin saw, if any.

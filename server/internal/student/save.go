@@ -11,6 +11,7 @@ import (
 	"classtally/server/internal/access"
 	"classtally/server/internal/billing"
 	"classtally/server/internal/database/store"
+	"classtally/server/internal/idempotency"
 	"classtally/server/internal/optional"
 	"classtally/server/internal/phone"
 	"classtally/server/internal/problem"
@@ -21,7 +22,7 @@ type contact struct {
 	fullName, phone, parentName, parentPhone string
 }
 
-// CreateStudent adds a student with their groups and frozen months, in one transaction.
+// CreateStudent adds a student with their groups and frozen months, once per client id.
 func (s *Service) CreateStudent(ctx context.Context, input api.StudentInput) (detail api.StudentDetail, err error) {
 	admin, err := access.RequireAdmin(ctx)
 	if err != nil {
@@ -31,14 +32,20 @@ func (s *Service) CreateStudent(ctx context.Context, input api.StudentInput) (de
 	if err != nil {
 		return detail, err
 	}
+	now := s.clock.Now()
 	err = s.db.RunInTransaction(ctx, func(queries *store.Queries) error {
-		edit, err := beginCreation(ctx, queries, admin, s.clock.Now(), details)
+		edit, err := beginCreation(ctx, queries, admin, now)
 		if err != nil {
 			return err
 		}
-		detail, err = edit.save(ctx, api.StudentLedgerChanges{
-			DiscountBasisPoints: input.DiscountBasisPoints, DiscountTiming: input.DiscountTiming,
-			Leaves: input.Leaves, Joins: input.Joins, Unfreezes: input.Unfreezes, Freezes: input.Freezes,
+		detail, err = idempotency.RunOnce(ctx, queries, admin.Course.ID, input.ClientID, input, func() (api.StudentDetail, error) {
+			if err := edit.insertStudent(ctx, details); err != nil {
+				return api.StudentDetail{}, err
+			}
+			return edit.save(ctx, api.StudentLedgerChanges{
+				DiscountBasisPoints: input.DiscountBasisPoints, DiscountTiming: input.DiscountTiming,
+				Leaves: input.Leaves, Joins: input.Joins, Unfreezes: input.Unfreezes, Freezes: input.Freezes,
+			})
 		})
 		return err
 	})
@@ -87,7 +94,9 @@ func (s *Service) PreviewStudent(ctx context.Context, input api.StudentPreviewIn
 	err = billing.RunOrPreview(ctx, s.db, admin.Course, s.clock.Now(), true, func(queries *store.Queries) error {
 		var edit *studentEdit
 		if input.StudentID == nil {
-			edit, err = beginCreation(ctx, queries, admin, s.clock.Now(), contact{fullName: "This student"})
+			if edit, err = beginCreation(ctx, queries, admin, s.clock.Now()); err == nil {
+				err = edit.insertStudent(ctx, contact{fullName: "This student"})
+			}
 		} else {
 			edit, err = beginEdit(ctx, queries, admin, s.clock.Now(), *input.StudentID, nil)
 		}

@@ -175,3 +175,27 @@ func TestRestoreUndoesArchiving(t *testing.T) {
 	expected.Version = actual.Version
 	assert.Equal(t, expected, actual)
 }
+
+func TestRepeatedCreationReturnsTheFirstStudent(t *testing.T) {
+	t.Parallel()
+	course := apitest.CreateTestCourse(t)
+	groupID := course.CreateGroup(apitest.GroupFixture{FeeMinor: 10000})
+	input := apitest.JSON{"clientId": apitest.GenerateClientID(), "fullName": "Adam", "joins": joinOn(groupID, "2027-03-01")}
+	expected := createStudent(course, input)
+
+	actual := createStudent(course, input)
+
+	assert.Equal(t, expected, actual)
+	assert.Equal(t, 1, apitest.QueryValue[int](course.Server, `SELECT count(*) FROM charges`))
+}
+
+func TestClientIDOfAnotherStudentIsAConflict(t *testing.T) {
+	t.Parallel()
+	course := apitest.CreateTestCourse(t)
+	clientID := apitest.GenerateClientID()
+	createStudent(course, apitest.JSON{"clientId": clientID, "fullName": "Adam"})
+
+	response := course.Admin.Post("/students", apitest.JSON{"clientId": clientID, "fullName": "Bella"})
+
+	assert.Equal(t, "client_id_reused", response.RequireProblem(http.StatusConflict).Code)
+}
