@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/api/errors';
 import type { LedgerEffect, StudentDetail, StudentInput, StudentLedgerChanges } from '@/api/schema';
 import { useApiClient } from '@/contexts/SessionContext';
 
+import { useClientId } from './useClientId';
 import { type LedgerChange, useLedgerChange } from './useLedgerChange';
 
 interface StudentSaveOptions {
@@ -34,11 +35,13 @@ export function useStudentSave({
   getContact,
 }: StudentSaveOptions): StudentSave {
   const client = useApiClient();
+  const clientId = useClientId();
   const [hasConflict, setHasConflict] = useState(false);
 
   const sendStudent = async (ledgerVersion?: number): Promise<StudentDetail> => {
     const body = { ...changes, ...getContact() };
-    if (!student) return requireData(await client.POST('/students', { body }));
+    if (!student)
+      return requireData(await client.POST('/students', { body: { ...body, clientId } }));
     return requireData(
       await client.PUT('/students/{id}', {
         params: { path: { id: student.id } },

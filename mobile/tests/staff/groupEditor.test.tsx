@@ -73,3 +73,21 @@ test('a refused save keeps what was typed', async () => {
   expect(await screen.findByText('Reload it')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Algebra 9');
 });
+
+test('a retried creation repeats its client id', async () => {
+  const server = new InMemoryServer();
+  server.respond('post', '/group-previews', { doubleBookings: [], memberCharges: [] });
+  server.fail('post', '/groups', { status: 504, code: 'gateway_timeout', title: 'No answer' });
+  await renderScreen(<NewGroupScreen />, { server });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Algebra');
+  fireEvent.changeText(screen.getByLabelText('Monthly fee'), '90');
+  pressSave();
+  await screen.findByText('No answer');
+
+  server.respond('post', '/groups', algebra);
+  pressSave();
+
+  await screen.findByText('Group created');
+  const clientIds = server.getRequests('post', '/groups').map(({ body }) => body.clientId);
+  expect(clientIds).toEqual([expect.any(String), clientIds[0]]);
+});

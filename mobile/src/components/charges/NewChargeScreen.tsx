@@ -8,6 +8,7 @@ import type { StudentDetail } from '@/api/schema';
 import { EditorLoader } from '@/components/students/EditorLoader';
 import { AmountField, Chip, ChipRow, MonthField, SelectField, TextField } from '@/components/ui';
 import { useApiClient } from '@/contexts/SessionContext';
+import { useClientId } from '@/hooks/useClientId';
 import { useCurrentMonth, useToday } from '@/hooks/useClock';
 import { useMoney } from '@/hooks/useMoney';
 import { useStudent } from '@/hooks/useStudents';
@@ -30,6 +31,7 @@ export function NewChargeScreen(): ReactElement {
 
 function NewChargeForm({ student }: { student: StudentDetail }): ReactElement {
   const client = useApiClient();
+  const clientId = useClientId();
   const { currency, formatMoney } = useMoney();
   const today = useToday();
   const currentMonth = useCurrentMonth();
@@ -52,7 +54,7 @@ function NewChargeForm({ student }: { student: StudentDetail }): ReactElement {
       eyebrow={student.fullName}
       form={form}
       recordId={student.id}
-      body={input && { ...input, studentId: student.id }}
+      body={input && { ...input, studentId: student.id, clientId }}
       send={(body) => client.POST('/charges', { body })}
       submitLabel={input ? `Charge ${formatMoney(input.amountMinor)}` : 'Add charge'}
       successMessage="Charge added"

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import type { GroupDetail, GroupInput } from '@/api/schema';
 import { useDisclosure } from '@/components/ui';
 import { useApi } from '@/contexts/SessionContext';
+import { useClientId } from '@/hooks/useClientId';
 import { useToday } from '@/hooks/useClock';
 
 import { getMemberChanges, type GroupFormResult } from './groupForm';
@@ -21,6 +22,7 @@ interface GroupSave {
 export function useGroupSave(group: GroupDetail | undefined): GroupSave {
   const api = useApi();
   const today = useToday();
+  const clientId = useClientId();
   const previewGroup = api.useMutation('post', '/group-previews', { meta: { readOnly: true } });
   const createGroup = api.useMutation('post', '/groups');
   const updateGroup = api.useMutation('put', '/groups/{id}');
@@ -61,7 +63,7 @@ export function useGroupSave(group: GroupDetail | undefined): GroupSave {
     if (!body) return undefined;
     return group
       ? updateGroup.mutateAsync({ params: { path: { id: group.id } }, body })
-      : createGroup.mutateAsync({ body });
+      : createGroup.mutateAsync({ body: { ...body, clientId } });
   }
 
   function closeReview(input?: GroupInput): void {
