@@ -1,15 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { ApiError, isUnreachable } from '@/api/errors';
-import { type SaveOperations, type SaveOutcome, saveOnce } from '@/services/idempotentSave';
+import {
+  confirmAttempt,
+  findUnconfirmedRecord,
+  type SaveOperations,
+  type SaveOutcome,
+  saveOnce,
+} from '@/services/idempotentSave';
 
 import { useCourseStorageKey } from './useCourse';
 
 export const CONNECTION_REQUIRED_MESSAGE = 'Connect to record payments';
 
+/** Each kind has its own unconfirmed client id. */
+type RecordKind = 'payment' | 'refund' | 'payout';
+
 interface IdempotentSaveOptions<Body, Saved> extends SaveOperations<Body, Saved> {
-  /** Each kind has its own unconfirmed client id. */
-  kind: 'payment' | 'refund' | 'payout';
+  kind: RecordKind;
 }
 
 export interface IdempotentSave<Body, Saved> {
@@ -22,7 +30,7 @@ export function useIdempotentSave<Body, Saved>({
   kind,
   ...operations
 }: IdempotentSaveOptions<Body, Saved>): IdempotentSave<Body, Saved> {
-  const storageKey = useCourseStorageKey(`unconfirmed-${kind}`);
+  const storageKey = useAttemptStorageKey(kind);
   const mutation = useMutation({
     mutationFn: async (body: Body) => {
       try {
@@ -36,4 +44,34 @@ export function useIdempotentSave<Body, Saved>({
     },
   });
   return { save: mutation.mutateAsync, isSaving: mutation.isPending };
+}
+
+export interface UnconfirmedRecord<Saved> {
+  record: Saved | undefined;
+  /** Call once the user has seen `record`. */
+  confirm: () => Promise<void>;
+}
+
+/** Looks up the record of a save whose response was lost, without waiting for the next save. */
+export function useUnconfirmedRecord<Saved>(
+  kind: RecordKind,
+  findSaved: (clientId: string) => Promise<Saved | undefined>,
+  isSaving: boolean,
+): UnconfirmedRecord<Saved> {
+  const storageKey = useAttemptStorageKey(kind);
+  const { data, refetch } = useQuery({
+    queryKey: ['unconfirmedRecord', storageKey],
+    queryFn: async () => (await findUnconfirmedRecord(storageKey, findSaved)) ?? null,
+    enabled: !isSaving,
+    gcTime: 0,
+  });
+  const confirm = async (): Promise<void> => {
+    await confirmAttempt(storageKey);
+    await refetch();
+  };
+  return { record: data ?? undefined, confirm };
+}
+
+function useAttemptStorageKey(kind: RecordKind): string {
+  return useCourseStorageKey(`unconfirmed-${kind}`);
 }

@@ -1,11 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { requireData } from '@/api/client';
+import { type ApiClient, requireData } from '@/api/client';
 import type { RefundDetail, RefundInput, RefundRecord, RefundResult } from '@/api/schema';
 import { useApi, useApiClient } from '@/contexts/SessionContext';
 import type { SaveOutcome } from '@/services/idempotentSave';
 
-import { useIdempotentSave } from './useIdempotentSave';
+import {
+  type UnconfirmedRecord,
+  useIdempotentSave,
+  useUnconfirmedRecord,
+} from './useIdempotentSave';
 import { type LedgerChange, useLedgerChange } from './useLedgerChange';
 
 export function useRefund(refundId: string): UseQueryResult<RefundDetail, unknown> {
@@ -37,8 +41,17 @@ export function useRefundChange(
       if (!refund) throw new Error(`response for clientId ${clientId} has no refund`);
       return refund;
     },
-    findSaved: async (clientId) =>
-      (await client.GET('/client-ids/refunds/{clientId}', { params: { path: { clientId } } })).data,
+    findSaved: (clientId) => findRefund(client, clientId),
   });
   return change;
+}
+
+export function useUnconfirmedRefund(isSaving: boolean): UnconfirmedRecord<RefundRecord> {
+  const client = useApiClient();
+  return useUnconfirmedRecord('refund', (clientId) => findRefund(client, clientId), isSaving);
+}
+
+async function findRefund(client: ApiClient, clientId: string): Promise<RefundRecord | undefined> {
+  const params = { path: { clientId } };
+  return (await client.GET('/client-ids/refunds/{clientId}', { params })).data;
 }

@@ -61,6 +61,20 @@ export async function saveOnce<Body, Saved>(
   }
 }
 
+/** Returns the record of an attempt that was saved although its response was lost. */
+export async function findUnconfirmedRecord<Saved>(
+  storageKey: string,
+  findSaved: (clientId: string) => Promise<Saved | undefined>,
+): Promise<Saved | undefined> {
+  const attempt = await loadAttempt(storageKey);
+  return attempt && findRecord(attempt.clientId, findSaved);
+}
+
+/** Call once the user has seen the unconfirmed record, so that the next save is a new one. */
+export function confirmAttempt(storageKey: string): Promise<void> {
+  return storeAttempt(storageKey, undefined);
+}
+
 function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && !isUnreachable(error);
 }

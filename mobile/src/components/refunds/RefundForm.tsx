@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useClock';
 import { CONNECTION_REQUIRED_MESSAGE } from '@/hooks/useIdempotentSave';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMoney } from '@/hooks/useMoney';
-import { type RefundBody, useRefundChange } from '@/hooks/useRefunds';
+import { type RefundBody, useRefundChange, useUnconfirmedRefund } from '@/hooks/useRefunds';
 import { formatBalance } from '@/utils/balance';
 
 import {
@@ -30,6 +30,7 @@ import {
   toPreviewBody,
 } from './refundFormModel';
 import { RefundSourceFields } from './RefundSourceFields';
+import { SavedRefundNotice } from './SavedRefundNotice';
 
 interface RefundFormProps {
   student: NamedReference;
@@ -69,6 +70,8 @@ export function RefundForm({
     schema.parse(form.getValues()),
   );
   const refundableMinor = change.preview?.refundableMinor;
+  const unconfirmed = useUnconfirmedRefund(change.isSaving);
+  const savedRefund = unconfirmed.record?.studentId === student.id ? unconfirmed.record : undefined;
 
   // The amount follows what can be refunded until the admin types one.
   useEffect(() => {
@@ -100,6 +103,11 @@ export function RefundForm({
         !isOnline || change.isRefreshing || change.previewError !== null || refundableMinor === 0
       }
       offlineMessage={CONNECTION_REQUIRED_MESSAGE}
+      footer={
+        savedRefund && (
+          <SavedRefundNotice refund={savedRefund} onOpen={() => void unconfirmed.confirm()} />
+        )
+      }
     >
       <ListCard>
         <ListRow
@@ -118,14 +126,14 @@ export function RefundForm({
         hint={refundableMinor ? `Up to ${formatMoney(refundableMinor)}` : undefined}
         onChangeText={() => setIsAmountTyped(true)}
       />
-      {refundableMinor === 0 && (
+      {refundableMinor === 0 && !savedRefund && (
         <Banner message="There is no credit to refund. Reduce a paid charge to free some: it settles unpaid charges first." />
       )}
       <CashDetailFields
         control={control}
         names={{ method: 'method', date: 'refundedOn', note: 'note' }}
       />
-      {refundableMinor !== 0 && (
+      {refundableMinor !== 0 && !savedRefund && (
         <LedgerChangePreview change={change} effect={change.preview?.effect} />
       )}
     </FormScreen>
