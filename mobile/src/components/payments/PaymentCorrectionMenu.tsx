@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { PaymentDetail } from '@/api/schema';
 import { ActionSheet, IconButton, type SheetAction, useDisclosure } from '@/components/ui';
 
+import { serializeSplit } from './splitDraft';
 import { VoidCashRecordDialog } from './VoidCashRecordDialog';
 
 /** The header button of a receipt, with the corrections behind it. */
@@ -16,6 +17,14 @@ export function PaymentCorrectionMenu({ payment }: { payment: PaymentDetail }): 
     setReentersPayment(shouldReenter);
     voidDialog.open();
   };
+  const openReentryForm = (): void =>
+    router.replace({
+      pathname: '/admin/payments/new',
+      params: {
+        voidedPaymentId: payment.id,
+        ...(payment.manual && { manualSplit: serializeSplit(payment.splits) }),
+      },
+    });
   // Without credit, a refund starts from the newest charge that the payment settled.
   const chargeId = payment.creditMinor > 0 ? undefined : payment.allocations.at(-1)?.chargeId;
 
@@ -66,9 +75,7 @@ export function PaymentCorrectionMenu({ payment }: { payment: PaymentDetail }): 
         isOpen={voidDialog.isOpen}
         onClose={voidDialog.close}
         confirmLabel={reentersPayment ? 'Void and re-enter' : 'Void payment'}
-        onVoided={() => {
-          if (reentersPayment) router.replace(`/admin/payments/new?voidedPaymentId=${payment.id}`);
-        }}
+        onVoided={reentersPayment ? openReentryForm : undefined}
       />
     </>
   );

@@ -24,10 +24,11 @@ import {
 import { PaymentSplitField } from './PaymentSplitField';
 import { QuickAmountChips } from './QuickAmountChips';
 import { toSplitInput } from './splitDraft';
+import { useCarriedSplit } from './useCarriedSplit';
 import { useEarlierSaveDialog } from './useEarlierSaveDialog';
 
-/** The values that outlive a change of student. */
-export type PaymentPrefill = Partial<Omit<PaymentFormValues, 'firstChargeId' | 'splits'>>;
+/** The initial values. All but `splits` outlive a change of student. */
+export type PaymentPrefill = Partial<Omit<PaymentFormValues, 'firstChargeId'>>;
 
 export interface PaymentFormProps {
   duePreview: PaymentPreview;
@@ -57,7 +58,7 @@ export function PaymentForm({
       paidOn: prefill.paidOn ?? today,
       note: prefill.note ?? '',
       firstChargeId: '',
-      splits: null,
+      splits: prefill.splits ?? null,
     },
   });
   const { control } = form;
@@ -66,6 +67,7 @@ export function PaymentForm({
     name: ['amountMinor', 'firstChargeId', 'splits'],
   });
   const amountMinor = parseAmount(amountText);
+  useCarriedSplit(form, amountMinor ?? 0);
   const previewState = usePaymentPreview(duePreview, amountMinor, firstChargeId || undefined);
   const { ledgerVersion } = previewState.preview ?? duePreview;
   const { save, isSaving } = useRecordPayment(ledgerVersion);

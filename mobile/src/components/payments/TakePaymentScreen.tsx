@@ -7,6 +7,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useAmountDue, usePayment } from '@/hooks/usePayments';
 
 import { PaymentForm, type PaymentFormProps, type PaymentPrefill } from './PaymentForm';
+import { createSplitDraft, parseSplit } from './splitDraft';
 
 interface TakePaymentScreenProps {
   initialStudentId?: string;
@@ -60,16 +61,27 @@ export function TakePaymentScreen({
   );
 }
 
+interface ReenterPaymentScreenProps {
+  paymentId: string;
+  /** The result of `serializeSplit`, when the payment's split was manual. */
+  manualSplit?: string;
+}
+
 /** Take payment, filled in from a payment that was just voided. */
-export function ReenterPaymentScreen({ paymentId }: { paymentId: string }): ReactElement {
+export function ReenterPaymentScreen({
+  paymentId,
+  manualSplit,
+}: ReenterPaymentScreenProps): ReactElement {
   const query = usePayment(paymentId);
-  const { formatAmountInput } = useMoney();
+  const { currency, formatAmountInput } = useMoney();
   if (!query.data) return <PaymentPlaceholder query={query} />;
   const { student, amountMinor, method, paidOn, note } = query.data;
+  const lines = parseSplit(manualSplit);
+  const splits = lines && createSplitDraft(lines, currency);
   return (
     <TakePaymentScreen
       initialStudentId={student.id}
-      initialPrefill={{ amountMinor: formatAmountInput(amountMinor), method, paidOn, note }}
+      initialPrefill={{ amountMinor: formatAmountInput(amountMinor), method, paidOn, note, splits }}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { NamedReference, SplitLineInput } from '@/api/schema';
 import { type Currency, formatAmountInput, parseAmount } from '@/utils/money';
 
@@ -49,4 +51,25 @@ export function toSplitInput(
     if (amountMinor > 0) lines.push({ membershipId: line.teacher?.id, amountMinor });
   }
   return getUnassignedMinor(draft, totalMinor, currency) === 0 ? lines : undefined;
+}
+
+const splitLinesSchema = z.array(
+  z.object({
+    teacher: z.object({ id: z.string(), name: z.string() }).optional(),
+    amountMinor: z.int().nonnegative(),
+  }),
+);
+
+/** Encodes a split as a route parameter. The server keeps no split for a voided payment. */
+export function serializeSplit(lines: SplitLine[]): string {
+  return JSON.stringify(lines.map(({ teacher, amountMinor }) => ({ teacher, amountMinor })));
+}
+
+/** Returns undefined unless `json` is a result of `serializeSplit`. */
+export function parseSplit(json = ''): SplitLine[] | undefined {
+  try {
+    return splitLinesSchema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
 }
