@@ -21,6 +21,29 @@ export function JoinFields({
   value,
   onChange,
 }: JoinFieldsProps): ReactElement {
+  const { startDate, firstBillingMonth } = value;
+  return (
+    <>
+      <JoinDateFields value={value} onChange={onChange} />
+      <PricingFields
+        quoteInput={{
+          groupId,
+          startDate,
+          firstBillingMonth: firstBillingMonth || undefined,
+          discountBasisPoints,
+        }}
+        value={value.pricing}
+        onChange={(pricing) => onChange({ ...value, pricing })}
+      />
+    </>
+  );
+}
+
+/** The first day, and the first month to charge where that can differ from the first day's. */
+export function JoinDateFields({
+  value,
+  onChange,
+}: Pick<JoinFieldsProps, 'value' | 'onChange'>): ReactElement {
   const today = useToday();
   const { startDate, firstBillingMonth } = value;
   const startMonth = getMonthOf(startDate);
@@ -44,16 +67,6 @@ export function JoinFields({
           onChange={(month) => onChange({ ...value, firstBillingMonth: month })}
         />
       )}
-      <PricingFields
-        quoteInput={{
-          groupId,
-          startDate,
-          firstBillingMonth: firstBillingMonth || undefined,
-          discountBasisPoints,
-        }}
-        value={value.pricing}
-        onChange={(pricing) => onChange({ ...value, pricing })}
-      />
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
 import type { GroupBillingChange, GroupInput, LessonDoubleBooking } from '@/api/schema';
-import { Banner, Button, RadioField, SectionHeader, useFormSubmit } from '@/components/ui';
+import { Banner, Button, RadioField, SectionHeader } from '@/components/ui';
 import { useCurrentMonth, useToday } from '@/hooks/useClock';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useGroupPreview } from '@/hooks/useGroups';
@@ -13,13 +12,13 @@ import { shiftMonth } from '@/utils/calendar';
 import { formatMonthName, formatTimeRange, formatWeekday } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
-import { MemberChangeReview } from './MemberChangeReview';
+import { JoiningReview, LeavingReview } from './MemberChangeReview';
 import {
   applyChoices,
-  createReviewSchema,
   getReviewValues,
   type GroupReview,
   type ReviewControl,
+  type ReviewValues,
 } from './reviewForm';
 
 interface GroupReviewFormProps {
@@ -36,21 +35,15 @@ function describeBooking(booking: LessonDoubleBooking): string {
 export function GroupReviewForm({ review, onConfirm }: GroupReviewFormProps): ReactElement {
   const { currency } = useMoney();
   const today = useToday();
-  const schema = useMemo(() => createReviewSchema(currency), [currency]);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: getReviewValues(review.preview, today),
-  });
-  const { control } = form;
-  const { submit } = useFormSubmit(form, (choices) => onConfirm(applyChoices(review, choices)));
-
-  const values = useWatch({ control });
+  const { control } = useForm({ defaultValues: getReviewValues(review.preview, today) });
+  const values = useWatch({ control, compute: (allValues: ReviewValues) => allValues });
+  const input = applyChoices(review, values, currency);
   const debouncedValues = useDebouncedValue(values);
-  const choices = schema.safeParse(debouncedValues).data;
   const query = useGroupPreview(
     review.groupId,
-    choices ? applyChoices(review, choices) : review.input,
+    applyChoices(review, debouncedValues, currency) ?? review.input,
   );
+  const { joining, leaving } = review.memberChanges;
   const { billingChange, doubleBookings } = review.preview;
   const { memberCharges } = query.data ?? review.preview;
 
@@ -64,15 +57,12 @@ export function GroupReviewForm({ review, onConfirm }: GroupReviewFormProps): Re
         />
       )}
       {billingChange && <TimingField control={control} change={billingChange} />}
-      {(['joining', 'leaving'] as const).map((name) => (
-        <MemberChangeReview
-          key={name}
-          control={control}
-          name={name}
-          students={review.memberChanges[name]}
-          charges={memberCharges}
-        />
-      ))}
+      {joining.length > 0 && (
+        <JoiningReview control={control} students={joining} charges={memberCharges} />
+      )}
+      {leaving.length > 0 && (
+        <LeavingReview control={control} students={leaving} charges={memberCharges} />
+      )}
       {query.isError && (
         <Banner
           tone="danger"
@@ -83,8 +73,8 @@ export function GroupReviewForm({ review, onConfirm }: GroupReviewFormProps): Re
       <Button
         label="Confirm and save"
         isLoading={query.isPlaceholderData}
-        disabled={query.isError}
-        onPress={submit}
+        disabled={query.isError || !input}
+        onPress={() => input && onConfirm(input)}
       />
     </>
   );

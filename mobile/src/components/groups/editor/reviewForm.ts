@@ -1,8 +1,14 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
 
-import type { ChangeTiming, GroupInput, GroupPreview, MonthPricing } from '@/api/schema';
-import { createAmountSchema } from '@/utils/formSchemas';
+import type { ChangeTiming, GroupInput, GroupPreview } from '@/api/schema';
+import {
+  createJoinChoice,
+  type JoinChoice,
+  type LeaveChoice,
+  proratedChoice,
+  toJoinTerms,
+  toMonthPricing,
+} from '@/utils/enrollmentChoice';
 import type { Currency } from '@/utils/money';
 
 import type { MemberChanges } from './groupForm';
@@ -15,63 +21,44 @@ export interface GroupReview {
   memberChanges: MemberChanges;
 }
 
-interface MemberTerms<Amount> {
-  date: string;
-  mode: MonthPricing['mode'];
-  amountMinor: Amount;
-}
-
-interface ReviewFields<Amount> {
+export interface ReviewValues {
   appliesFrom: ChangeTiming;
-  joining: MemberTerms<Amount>;
-  leaving: MemberTerms<Amount>;
+  joining: JoinChoice;
+  leaving: LeaveChoice;
 }
 
-export type ReviewValues = ReviewFields<string>;
-export type ReviewResult = ReviewFields<number | undefined>;
-export type ReviewControl = Control<ReviewValues, unknown, ReviewResult>;
+export type ReviewControl = Control<ReviewValues>;
 
 export function needsReview({ input, preview }: GroupReview): boolean {
   const hasDoubleBookings = preview.doubleBookings.length > 0;
   return hasDoubleBookings || Boolean(preview.billingChange ?? input.joining ?? input.leaving);
 }
 
-export function createReviewSchema(currency: Currency): z.ZodType<ReviewResult, ReviewValues> {
-  const date = z.string();
-  const termsSchema = z.discriminatedUnion('mode', [
-    z.object({
-      date,
-      mode: z.literal('custom'),
-      amountMinor: createAmountSchema(currency, { allowZero: true }),
-    }),
-    z.object({
-      date,
-      mode: z.enum(['prorated', 'full']),
-      amountMinor: z.string().transform(() => undefined),
-    }),
-  ]);
-  return z.object({
-    appliesFrom: z.enum(['thisMonth', 'nextMonth']),
-    joining: termsSchema,
-    leaving: termsSchema,
-  });
-}
-
 export function getReviewValues(preview: GroupPreview, today: string): ReviewValues {
   return {
     appliesFrom: preview.billingChange?.appliesFrom ?? 'thisMonth',
-    joining: { date: today, mode: 'prorated', amountMinor: '' },
-    leaving: { date: today, mode: 'prorated', amountMinor: '' },
+    joining: createJoinChoice(today),
+    leaving: { endDate: today, pricing: proratedChoice },
   };
 }
 
-export function applyChoices({ input, preview }: GroupReview, choices: ReviewResult): GroupInput {
-  const { date: startDate, ...joiningPricing } = choices.joining;
-  const { date: endDate, ...leavingPricing } = choices.leaving;
+/** Returns undefined while a typed amount is invalid. */
+export function applyChoices(
+  { input, preview }: GroupReview,
+  { appliesFrom, joining, leaving }: ReviewValues,
+  currency: Currency,
+): GroupInput | undefined {
+  const joinTerms = toJoinTerms(joining, currency);
+  const leavingPricing = toMonthPricing(leaving.pricing, currency);
+  if (!joinTerms || !leavingPricing) return undefined;
   return {
     ...input,
-    appliesFrom: preview.billingChange && choices.appliesFrom,
-    joining: input.joining && { ...input.joining, startDate, pricing: joiningPricing },
-    leaving: input.leaving && { ...input.leaving, endDate, pricing: leavingPricing },
+    appliesFrom: preview.billingChange && appliesFrom,
+    joining: input.joining && { ...input.joining, ...joinTerms },
+    leaving: input.leaving && {
+      ...input.leaving,
+      endDate: leaving.endDate,
+      pricing: leavingPricing,
+    },
   };
 }
