@@ -26,11 +26,17 @@ export function useStudentSearch({
   isEnabled = true,
 }: StudentSearch): UseInfiniteQueryResult<InfiniteData<StudentPage>, Problem> {
   const query = useDebouncedValue(searchText.trim()) || undefined;
+  const isUnfiltered = query === undefined && filter === 'active' && groupId === undefined;
   return useApi().useInfiniteQuery(
     'get',
     '/students',
     { params: { query: { query, filter, groupId } } },
-    { ...cursorPaging, placeholderData: keepPreviousData, enabled: isEnabled },
+    {
+      ...cursorPaging,
+      placeholderData: keepPreviousData,
+      enabled: isEnabled,
+      meta: { persist: isUnfiltered },
+    },
   );
 }
 

@@ -240,6 +240,23 @@ describe('the persisted cache', () => {
     expect(actual).toMatchObject({ status: 'success', data: testUser });
   });
 
+  test('keeps only the first page of a list', async () => {
+    const fixture = await restoreSession('admin');
+    await requireSession(fixture.store).scope.queryClient.fetchInfiniteQuery({
+      queryKey: ['students'],
+      queryFn: ({ pageParam }) => pageParam,
+      initialPageParam: 1,
+      getNextPageParam: (lastPage: number) => lastPage + 1,
+      pages: 3,
+      meta: { persist: true },
+    });
+    await jest.advanceTimersByTimeAsync(2 * PERSIST_THROTTLE_MS);
+
+    const store = await restartApp(fixture);
+
+    expect(getCachedData(store, 'students')).toEqual({ pages: [1], pageParams: [1] });
+  });
+
   test('drops the oldest query to stay within the row limit', async () => {
     const fixture = await restoreSession('admin');
     const largeName = 'x'.repeat(400_000);

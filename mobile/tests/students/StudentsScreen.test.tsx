@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { StudentsScreen } from '@/components/students/StudentsScreen';
 
@@ -39,6 +39,21 @@ test('a failed load can be retried', async () => {
 
   server.respond('get', '/students', { items: [summary] });
   fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Adam Novak')).toBeVisible();
+});
+
+test('the unfiltered list opens offline after a restart', async () => {
+  const server = new InMemoryServer();
+  server.respond('get', '/students', { items: [summary] });
+  const { unmount } = await renderScreen(<StudentsScreen />, { server });
+  await screen.findByText('Adam Novak');
+  // Writes of the query cache are throttled.
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  unmount();
+  server.isReachable = false;
+
+  await renderStudents(server);
 
   expect(await screen.findByText('Adam Novak')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -40,7 +40,7 @@ export async function persistQueries(
   await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => undefined);
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: keepFirstPage },
   });
   return () => {
     isActive = false;
@@ -56,6 +56,16 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
     (state.error === null || isUnreachable(state.error)) &&
     Date.now() - state.dataUpdatedAt < MAX_AGE_MS
   );
+}
+
+/** A paged list grows without bound, and each restored page would be fetched again at launch. */
+function keepFirstPage(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
 function serializeClient(client: PersistedClient): string {
