@@ -11,20 +11,26 @@ export function useTeacher(id: string): UseQueryResult<TeacherDetail, unknown> {
   return useApi().useQuery('get', '/teachers/{id}', { params: { path: { id } } });
 }
 
-function selectActiveReferences({ items }: TeacherList): NamedReference[] {
-  return items
-    .filter((teacher) => teacher.isActive)
-    .map(({ id, displayName }) => ({ id, name: displayName }));
+function selectReferences({ items }: TeacherList): NamedReference[] {
+  return items.map(({ id, displayName }) => ({ id, name: displayName }));
 }
 
-export function useTeacherOptions({ enabled = true } = {}): UseQueryResult<
-  NamedReference[],
-  unknown
-> {
+function selectActiveReferences({ items }: TeacherList): NamedReference[] {
+  return selectReferences({ items: items.filter((teacher) => teacher.isActive) });
+}
+
+export function useTeacherOptions({
+  enabled = true,
+  includesDeactivated = false,
+} = {}): UseQueryResult<NamedReference[], unknown> {
   return useApi().useQuery(
     'get',
     '/teachers',
     {},
-    { enabled, select: selectActiveReferences, meta: { persist: true } },
+    {
+      enabled,
+      select: includesDeactivated ? selectReferences : selectActiveReferences,
+      meta: { persist: true },
+    },
   );
 }

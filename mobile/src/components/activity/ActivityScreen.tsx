@@ -82,6 +82,7 @@ export function ActivityScreen(): ReactElement {
         onClose={staffPicker.close}
         title="Filter by staff member"
         noneLabel="All staff"
+        includesDeactivated
         selectedId={membershipId}
         onSelect={(member) => router.setParams({ membershipId: member?.id })}
       />

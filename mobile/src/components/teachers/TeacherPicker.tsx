@@ -3,13 +3,21 @@ import type { ReactElement } from 'react';
 import { Avatar, EmptyState, type PickerProps, ReferencePicker } from '@/components/ui';
 import { useTeacherOptions } from '@/hooks/useTeachers';
 
-/** Offers an admin the course's active staff. */
-export function TeacherPicker({ title = 'Choose a teacher', ...props }: PickerProps): ReactElement {
+interface TeacherPickerProps extends PickerProps {
+  includesDeactivated?: boolean;
+}
+
+/** Offers an admin the course's staff. */
+export function TeacherPicker({
+  title = 'Choose a teacher',
+  includesDeactivated,
+  ...props
+}: TeacherPickerProps): ReactElement {
   return (
     <ReferencePicker
       {...props}
       title={title}
-      query={useTeacherOptions({ enabled: props.isOpen })}
+      query={useTeacherOptions({ enabled: props.isOpen, includesDeactivated })}
       renderLeading={({ name }) => <Avatar name={name} />}
       empty={<EmptyState icon="school" title="No other teachers yet" />}
     />
