@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { requireData } from '@/api/client';
 
 import { expect, test } from './support/fixtures';
+import { createStudent } from './support/records';
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
@@ -40,7 +41,7 @@ test.describe('on a phone in the time zone Asia/Baku', () => {
 test("switching course shows none of the first course's data", async ({ page, app, server }) => {
   await server.createCourse({ name: 'Hillside School' });
   const admin = await server.createCourse({ name: 'Riverside Academy' });
-  await admin.client.POST('/students', { body: { fullName: 'Adam Novak' } });
+  await createStudent(admin, 'Adam Novak');
   await app.signIn(admin, '/admin/students');
   await expect(page.getByText('Adam Novak')).toBeVisible();
 

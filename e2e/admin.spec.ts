@@ -1,8 +1,8 @@
 import { createBillingCourse } from './support/billingCourse';
 import { expect, test } from './support/fixtures';
-import { collectFee, createGroupOf, inviteTeacher } from './support/staff';
+import { collectFee, createGroupOf, inviteTeacher } from './support/records';
 
-test('check 1: a new account creates a course and sees the first-group prompt', async ({
+test('acceptance check 1: a new account creates a course and sees the first-group prompt', async ({
   page,
   app,
 }) => {
@@ -18,7 +18,11 @@ test('check 1: a new account creates a course and sees the first-group prompt', 
   await expect(page).toHaveURL('/admin/home');
 });
 
-test('check 2: shares of 60 and 30 block saving a group', async ({ page, app, server }) => {
+test('acceptance check 2: shares of 60 and 30 block saving a group', async ({
+  page,
+  app,
+  server,
+}) => {
   const admin = await server.createCourse();
   const nora = await inviteTeacher(admin, 'Nora Hale');
   const omar = await inviteTeacher(admin, 'Omar Reyes');
@@ -36,7 +40,7 @@ test('check 2: shares of 60 and 30 block saving a group', async ({ page, app, se
   expect(stored.data).toEqual(group);
 });
 
-test('check 6: a split is proposed by shares, must equal the payment, and saves as manual', async ({
+test('acceptance check 6: a split is proposed by shares, must equal the payment, and saves as manual', async ({
   page,
   app,
   server,
@@ -60,7 +64,11 @@ test('check 6: a split is proposed by shares, must equal the payment, and saves 
   await expect(page.getByRole('img', { name: 'Nora Hale $60, Omar Reyes $30' })).toBeVisible();
 });
 
-test('check 8: 40% of 500 in splits is a salary of 200', async ({ page, app, server }) => {
+test('acceptance check 8: 40% of 500 in splits is a salary of 200', async ({
+  page,
+  app,
+  server,
+}) => {
   const admin = await server.createCourse();
   const group = await createGroupOf(admin, await inviteTeacher(admin, 'Nora Hale'));
   await collectFee(admin, group, 500_00);
@@ -72,7 +80,7 @@ test('check 8: 40% of 500 in splits is a salary of 200', async ({ page, app, ser
   await expect(salary.getByText('$200', { exact: true })).toBeVisible();
 });
 
-test('check 5: a fee of 100 with a 10% discount charges 90 when the month begins', async ({
+test('acceptance check 5: a fee of 100 with a 10% discount charges 90 when the month begins', async ({
   page,
   app,
   server,
@@ -96,7 +104,7 @@ test('check 5: a fee of 100 with a 10% discount charges 90 when the month begins
   await expect(page.getByRole('button', { name: /^April fee/ })).toContainText('$100 less 10%$90');
 });
 
-test('check 7: debt before a frozen month is carried, and credited to its own teachers', async ({
+test('acceptance check 7: debt before a frozen month is carried, and credited to its own teachers', async ({
   page,
   app,
   server,

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { createBillingCourse, getVisibleText } from './support/billingCourse';
 import { expect, test } from './support/fixtures';
-import { collectFee, createGroupOf, inviteTeacher } from './support/staff';
+import { collectFee, createGroupOf, inviteTeacher } from './support/records';
 
 async function chooseCorrection(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('button', { name: 'Correct payment' }).click();

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { createGroupOf, inviteTeacher } from './support/staff';
+import { createGroupOf, inviteTeacher } from './support/records';
 
 const fixtureDirectory = path.join(__dirname, '../server/internal/importer/testdata');
 

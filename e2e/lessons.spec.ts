@@ -4,6 +4,7 @@ import { requireData } from '@/api/client';
 
 import type { Actor, DevServer, StaffActor } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { createGroupOf, createStudent, inviteTeacher } from './support/records';
 
 const TODAY = '2027-03-16';
 
@@ -16,34 +17,20 @@ interface Fixture {
 /** A group with two students that meets on Tuesdays at 10:00, which is 20 minutes from now. */
 async function createFixture(server: DevServer): Promise<Fixture> {
   const admin = await server.createCourse();
-  const { client } = admin;
-  const invitation = {
-    displayName: 'Nora Hale',
-    email: 'nora@example.com',
-    role: 'teacher',
-  } as const;
-  const { teacher } = requireData(await client.POST('/teachers', { body: invitation }));
-  const group = requireData(
-    await client.POST('/groups', {
-      body: {
-        name: 'Algebra 9',
-        subject: 'Mathematics',
-        monthlyFeeMinor: 9000,
-        teachers: [{ membershipId: teacher.id, shareBasisPoints: 10000 }],
-        slots: [{ weekday: 2, startTime: '10:00', durationMinutes: 60 }],
-      },
-    }),
-  );
-  for (const fullName of ['Adam Novak', 'Bella Ortiz']) {
-    const student = requireData(await client.POST('/students', { body: { fullName } }));
-    const body = { studentId: student.id, groupId: group.id, startDate: '2027-03-01' };
-    await client.POST('/enrollments', { body });
-  }
+  const teacher = await inviteTeacher(admin, 'Nora Hale', { salaryTerms: undefined });
+  const group = await createGroupOf(admin, teacher, {
+    name: 'Algebra 9',
+    subject: 'Mathematics',
+    monthlyFeeMinor: 9000,
+    slots: [{ weekday: 2, startTime: '10:00', durationMinutes: 60 }],
+  });
+  await createStudent(admin, 'Adam Novak', group.id);
+  await createStudent(admin, 'Bella Ortiz', group.id);
   const query = { from: TODAY, to: TODAY };
-  const [lesson] = requireData(await client.GET('/lessons', { params: { query } })).items;
+  const [lesson] = requireData(await admin.client.GET('/lessons', { params: { query } })).items;
   return {
     admin,
-    teacher: await server.signInWithGoogle(invitation.email, invitation.displayName),
+    teacher: await server.signInWithGoogle(teacher.email, teacher.displayName),
     lessonPath: `/staff/lessons/${lesson?.id}`,
   };
 }

@@ -2,20 +2,19 @@ import { requireData } from '@/api/client';
 
 import type { DevServer, StaffActor } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { createGroupOf, createStudent } from './support/records';
 
 const REMINDER_TITLE = 'Algebra 9 starts at 11:00';
 
 /** Returns an admin who teaches a lesson at 11:00, which is 80 minutes from now. */
 async function createTeachingAdmin(server: DevServer): Promise<StaffActor> {
   const admin = await server.createCourse();
-  await admin.client.POST('/groups', {
-    body: {
-      name: 'Algebra 9',
-      subject: 'Mathematics',
-      monthlyFeeMinor: 9000,
-      teachers: [{ membershipId: admin.membership.membershipId, shareBasisPoints: 10000 }],
-      slots: [{ weekday: 2, startTime: '11:00', durationMinutes: 60 }],
-    },
+  const teacher = { id: admin.membership.membershipId };
+  await createGroupOf(admin, teacher, {
+    name: 'Algebra 9',
+    subject: 'Mathematics',
+    monthlyFeeMinor: 9000,
+    slots: [{ weekday: 2, startTime: '11:00', durationMinutes: 60 }],
   });
   return admin;
 }
@@ -62,7 +61,7 @@ test('an open list shows a change made on another phone', async ({ page, app, se
   await app.signIn(admin, '/admin/students');
   await app.waitForNetworkIdle();
 
-  await admin.client.POST('/students', { body: { fullName: 'Adam Novak' } });
+  await createStudent(admin, 'Adam Novak');
 
   await expect(page.getByText('Adam Novak')).toBeVisible();
 });

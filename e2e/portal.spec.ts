@@ -4,6 +4,7 @@ import { requireData } from '@/api/client';
 
 import type { DevServer, StaffActor } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { createGroupOf, createStudent, recordPayment } from './support/records';
 
 interface Family {
   admin: StaffActor;
@@ -14,19 +15,15 @@ interface Family {
 /** Adam is in Algebra for 90 a month. His sister Mia is in no group. */
 async function createFamily(server: DevServer): Promise<Family> {
   const admin = await server.createCourse();
-  const group = await admin.client.POST('/groups', {
-    body: {
-      name: 'Algebra',
-      subject: 'Maths',
-      monthlyFeeMinor: 9000,
-      teachers: [{ membershipId: admin.membership.membershipId, shareBasisPoints: 10_000 }],
-      slots: [{ weekday: 4, startTime: '09:00', durationMinutes: 60 }],
-    },
+  const teacher = { id: admin.membership.membershipId };
+  const group = await createGroupOf(admin, teacher, {
+    subject: 'Maths',
+    monthlyFeeMinor: 9000,
+    slots: [{ weekday: 4, startTime: '09:00', durationMinutes: 60 }],
   });
-  const joins = [{ groupId: requireData(group).id, startDate: '2027-03-01' }];
-  const adam = await admin.client.POST('/students', { body: { fullName: 'Adam Novak', joins } });
-  const mia = await admin.client.POST('/students', { body: { fullName: 'Mia Novak' } });
-  return { admin, adamId: requireData(adam).id, miaId: requireData(mia).id };
+  const adamId = await createStudent(admin, 'Adam Novak', group.id);
+  const miaId = await createStudent(admin, 'Mia Novak');
+  return { admin, adamId, miaId };
 }
 
 async function submitCode(page: Page, code: string): Promise<void> {
@@ -34,7 +31,7 @@ async function submitCode(page: Page, code: string): Promise<void> {
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
-test('check 9: five wrong codes lock entry for 15 minutes, across a restart', async ({
+test('acceptance check 9: five wrong codes lock entry for 15 minutes, across a restart', async ({
   page,
   app,
 }) => {
@@ -53,7 +50,7 @@ test('check 9: five wrong codes lock entry for 15 minutes, across a restart', as
   await expect(page.getByRole('textbox', { name: 'Access code' })).toHaveCount(0);
 });
 
-test('check 10: a parent code shows both children and no edit controls', async ({
+test('acceptance check 10: a parent code shows both children and no edit controls', async ({
   page,
   app,
   server,
@@ -80,7 +77,11 @@ test('check 10: a parent code shows both children and no edit controls', async (
   await expect(page.getByRole('button', { name: /All paid/ })).toBeVisible();
 });
 
-test('check 12: a revoked code returns the student to Welcome', async ({ page, app, server }) => {
+test('acceptance check 12: a revoked code returns the student to Welcome', async ({
+  page,
+  app,
+  server,
+}) => {
   const { admin, adamId } = await createFamily(server);
   const body = { kind: 'student' as const, studentIds: [adamId] };
   const { id, code } = requireData(await admin.client.POST('/codes', { body }));
@@ -121,15 +122,7 @@ test("a parent shares a receipt that holds none of the staff's note", async ({
   server,
 }) => {
   const { admin, adamId } = await createFamily(server);
-  await admin.client.POST('/payments', {
-    body: {
-      clientId: 'portal-spec-payment-1',
-      studentId: adamId,
-      amountMinor: 9000,
-      method: 'cash',
-      note: 'Often pays late',
-    },
-  });
+  await recordPayment(admin, adamId, 9000, { note: 'Often pays late' });
   const body = { kind: 'parent' as const, studentIds: [adamId] };
   const { code } = requireData(await admin.client.POST('/codes', { body }));
   await app.signIn(await server.signInWithCode(code), '/portal/balance');

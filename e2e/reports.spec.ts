@@ -1,22 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Actor, DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
 import { readPdfText } from './support/pdf';
+import { recordPayment } from './support/records';
 import { createTeachingGroup } from './support/teachingGroup';
 
 /** Returns the admin of a course in which each of the students has paid 90.50 today. */
 async function arrangePayments(server: DevServer, studentNames: string[]): Promise<Actor> {
   const { admin, studentIds } = await createTeachingGroup(server, studentNames);
-  for (const studentId of studentIds) {
-    await admin.client.POST('/payments', {
-      body: { clientId: randomUUID(), studentId, amountMinor: 9050, method: 'cash' },
-    });
-  }
+  for (const studentId of studentIds) await recordPayment(admin, studentId, 9050);
   return admin;
 }
 
-test('acceptance 11: the payments report of the current month is shared as a PDF', async ({
+test('acceptance check 11: the payments report of the current month is shared as a PDF', async ({
   page,
   app,
   server,

@@ -1,7 +1,7 @@
 import { requireData } from '@/api/client';
 
 import { expect, test } from './support/fixtures';
-import { collectFee, createGroupOf, inviteTeacher } from './support/staff';
+import { collectFee, createGroupOf, createStudent, inviteTeacher } from './support/records';
 
 test('a new group gets an invited teacher, weekly times and a student in one save', async ({
   page,
@@ -9,7 +9,7 @@ test('a new group gets an invited teacher, weekly times and a student in one sav
   server,
 }) => {
   const admin = await server.createCourse();
-  await admin.client.POST('/students', { body: { fullName: 'Adam Novak' } });
+  await createStudent(admin, 'Adam Novak');
   await app.signIn(admin, '/admin/groups');
 
   await page.getByRole('button', { name: 'Create group' }).click();

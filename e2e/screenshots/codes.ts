@@ -1,15 +1,11 @@
 import { requireData } from '@/api/client';
 
 import type { Actor } from '../support/DevServer';
+import { findStudentId } from '../support/records';
 import { defineScreenshots, pressButton, type ScreenshotContext } from '../support/screenshots';
 
-async function getStudentId({ client }: Actor): Promise<string | undefined> {
-  const params = { query: { query: 'Adam Novak' } };
-  return requireData(await client.GET('/students', { params })).items[0]?.id;
-}
-
 async function getStudentCodesPath(admin: Actor): Promise<string> {
-  return `/admin/students/${await getStudentId(admin)}?section=codes`;
+  return `/admin/students/${await findStudentId(admin, 'Adam Novak')}?section=codes`;
 }
 
 async function getGroupCodesPath({ client }: Actor): Promise<string> {
@@ -56,6 +52,6 @@ defineScreenshots('codes', [
   {
     name: 'student-progress',
     as: 'admin',
-    path: async (admin) => `/staff/students/${await getStudentId(admin)}/progress`,
+    path: async (admin) => `/staff/students/${await findStudentId(admin, 'Adam Novak')}/progress`,
   },
 ]);

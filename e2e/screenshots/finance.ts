@@ -1,17 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import { requireData } from '@/api/client';
-
 import { createBillingCourse } from '../support/billingCourse';
 import type { Actor, DevServer } from '../support/DevServer';
+import { createStudent, findStudentId, recordPayment } from '../support/records';
 import { defineScreenshots, pressButton, type Screenshot } from '../support/screenshots';
-
-async function findStudentId({ client }: Actor, name: string): Promise<string> {
-  const { items } = requireData(
-    await client.GET('/students', { params: { query: { query: name } } }),
-  );
-  return items[0]?.id ?? '';
-}
 
 async function getPaymentFormPath(admin: Actor): Promise<string> {
   return `/admin/payments/new?studentId=${await findStudentId(admin, 'Adam Novak')}`;
@@ -19,9 +9,7 @@ async function getPaymentFormPath(admin: Actor): Promise<string> {
 
 /** Takes $120 from the student of `createBillingCourse`. */
 async function recordOverpayment(admin: Actor): Promise<{ id: string; studentId: string }> {
-  const studentId = await findStudentId(admin, 'Adam Novak');
-  const body = { clientId: randomUUID(), studentId, amountMinor: 12000, method: 'cash' } as const;
-  return requireData(await admin.client.POST('/payments', { body }));
+  return recordPayment(admin, await findStudentId(admin, 'Adam Novak'), 12000);
 }
 
 const receipt = {
@@ -32,15 +20,11 @@ const receipt = {
 async function createCourseWithLongValues(server: DevServer): Promise<Actor> {
   const { admin, groupId } = await createBillingCourse(server);
   const fullName = 'Maximiliana Konstantinopoulou-Featherstonehaugh de la Fuente';
-  const { id: studentId } = requireData(
-    await admin.client.POST('/students', { body: { fullName } }),
-  );
+  const studentId = await createStudent(admin, fullName);
   await admin.client.POST('/charges', {
     body: { studentId, groupId, description: 'Summer school abroad', amountMinor: 2_500_000_000 },
   });
-  await admin.client.POST('/payments', {
-    body: { clientId: randomUUID(), studentId, amountMinor: 1_250_000_000, method: 'transfer' },
-  });
+  await recordPayment(admin, studentId, 1_250_000_000, { method: 'transfer' });
   return admin;
 }
 

@@ -2,6 +2,7 @@ import { requireData } from '@/api/client';
 import type { PortalLesson } from '@/api/schema';
 
 import type { Actor, DevServer } from '../support/DevServer';
+import { createStudent } from '../support/records';
 import { defineScreenshots, pressButton } from '../support/screenshots';
 
 const weekStart = '2027-03-15';
@@ -14,13 +15,13 @@ async function listLessons({ client, account }: Actor): Promise<PortalLesson[]> 
 
 /** A student with a long name and a large debt, who has had no lesson. */
 async function createNewStudent(server: DevServer): Promise<Actor> {
-  const { client } = await server.signInAs('admin');
+  const admin = await server.signInAs('admin');
   const fullName = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III';
-  const { id } = requireData(await client.POST('/students', { body: { fullName } }));
-  await client.POST('/charges', {
+  const id = await createStudent(admin, fullName);
+  await admin.client.POST('/charges', {
     body: { studentId: id, description: 'Summer school', amountMinor: 1_250_000_000 },
   });
-  const issued = await client.POST('/codes', { body: { kind: 'student', studentIds: [id] } });
+  const issued = await admin.client.POST('/codes', { body: { kind: 'student', studentIds: [id] } });
   return server.signInWithCode(requireData(issued).code);
 }
 

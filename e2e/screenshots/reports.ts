@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { defineScreenshots, type Screenshot } from '../support/screenshots';
+import { defineScreenshots, pressButton, type Screenshot } from '../support/screenshots';
 
 const reports = { as: 'admin', path: '/staff/reports' } as const;
-const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name }).click();
 
 defineScreenshots('reports', [
   ...['payments', 'debts', 'salaries', 'attendance', 'grades'].map((type): Screenshot => ({
@@ -14,12 +10,12 @@ defineScreenshots('reports', [
     height: 1300,
   })),
   { name: 'teacher', as: 'teacher', path: '/staff/reports' },
-  { ...reports, name: 'period', steps: ({ page }) => pressButton(page, 'Period') },
+  { ...reports, name: 'period', steps: pressButton('Period') },
   {
     ...reports,
     name: 'custom-range',
     steps: async ({ page }) => {
-      await pressButton(page, 'Period');
+      await page.getByRole('button', { name: 'Period' }).click();
       await page.getByRole('radio', { name: 'Custom range' }).click();
     },
   },
@@ -30,7 +26,7 @@ defineScreenshots('reports', [
     arrange: ({ page, server }) => page.route(`${server.url}/reports/payments`, () => undefined),
     steps: async ({ page }) => {
       await page.getByText('Received, less refunds').waitFor();
-      await pressButton(page, 'Export as PDF');
+      await page.getByRole('button', { name: 'Export as PDF' }).click();
     },
   },
   { name: 'empty', as: 'admin', path: '/staff/reports?month=2025-01' },

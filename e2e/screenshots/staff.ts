@@ -1,6 +1,7 @@
 import { requireData } from '@/api/client';
 
 import type { Actor, DevServer } from '../support/DevServer';
+import { createGroupOf, createStudent, inviteTeacher, recordPayment } from '../support/records';
 import { defineScreenshots, pressButton, type Screenshot } from '../support/screenshots';
 
 type Path = (actor: Actor) => Promise<string>;
@@ -47,29 +48,19 @@ const changeMembers: Steps = async ({ page }) => {
 /** A course with a 60-character name and an amount of 12,500,000 wherever they fit. */
 async function createExtremeCourse(server: DevServer): Promise<Actor> {
   const admin = await server.createCourse();
-  const { client } = admin;
   const name = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley III';
   const amountMinor = 12_500_000_00;
   const salaryTerms = { mode: 'percent', rateBasisPoints: 10_000, rateMinor: 0 } as const;
-  const { teacher } = requireData(
-    await client.POST('/teachers', {
-      body: { displayName: name, email: 'maximiliana@example.com', role: 'teacher', salaryTerms },
-    }),
-  );
-  const student = requireData(await client.POST('/students', { body: { fullName: name } }));
-  await client.POST('/groups', {
-    body: {
-      name: 'Intensive preparation for the international language exams B2',
-      subject: 'English',
-      monthlyFeeMinor: amountMinor,
-      teachers: [{ membershipId: teacher.id, shareBasisPoints: 10_000 }],
-      slots: [],
-      joining: { studentIds: [student.id], startDate: '2027-03-01' },
-    },
+  const teacher = await inviteTeacher(admin, name, { salaryTerms });
+  const studentId = await createStudent(admin, name);
+  await createGroupOf(admin, teacher, {
+    name: 'Intensive preparation for the international language exams B2',
+    subject: 'English',
+    monthlyFeeMinor: amountMinor,
+    slots: [],
+    joining: { studentIds: [studentId], startDate: '2027-03-01' },
   });
-  await client.POST('/payments', {
-    body: { clientId: student.id, studentId: student.id, amountMinor, method: 'cash' },
-  });
+  await recordPayment(admin, studentId, amountMinor);
   return admin;
 }
 

@@ -2,18 +2,18 @@ import { requireData } from '@/api/client';
 import type { StudentDetail } from '@/api/schema';
 
 import type { Actor } from '../support/DevServer';
+import { findStudentId, recordPayment } from '../support/records';
 import { defineScreenshots, pressButton } from '../support/screenshots';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
 
-async function findStudent({ client }: Actor, query: string): Promise<StudentDetail> {
-  const page = requireData(await client.GET('/students', { params: { query: { query } } }));
-  const id = page.items[0]?.id ?? '';
-  return requireData(await client.GET('/students/{id}', { params: { path: { id } } }));
+async function findStudent(actor: Actor, name: string): Promise<StudentDetail> {
+  const params = { path: { id: await findStudentId(actor, name) } };
+  return requireData(await actor.client.GET('/students/{id}', { params }));
 }
 
 function toStudentPath(name: string, suffix = ''): (actor: Actor) => Promise<string> {
-  return async (actor) => `/admin/students/${(await findStudent(actor, name)).id}${suffix}`;
+  return async (actor) => `/admin/students/${await findStudentId(actor, name)}${suffix}`;
 }
 
 function toEnrollmentPath(name: string, screen: string): (actor: Actor) => Promise<string> {
@@ -25,14 +25,15 @@ function toEnrollmentPath(name: string, screen: string): (actor: Actor) => Promi
 
 function toChargePath(name: string, suffix = ''): (actor: Actor) => Promise<string> {
   return async (actor) => {
-    const params = { path: { id: (await findStudent(actor, name)).id } };
+    const params = { path: { id: await findStudentId(actor, name) } };
     const { items } = requireData(await actor.client.GET('/students/{id}/charges', { params }));
     return `/admin/charges/${items[0]?.id}${suffix}`;
   };
 }
 
 /** Adds a student with a long name, a large debt and every kind of statement entry. */
-async function createExtremeStudent({ client }: Actor): Promise<string> {
+async function createExtremeStudent(admin: Actor): Promise<string> {
+  const { client } = admin;
   const groupId = requireData(await client.GET('/groups')).items[0]?.id ?? '';
   const { id } = requireData(
     await client.POST('/students', {
@@ -51,11 +52,7 @@ async function createExtremeStudent({ client }: Actor): Promise<string> {
     params: { path: { id: chargeId ?? '' } },
     body: { amountMinor: 2000, reason: 'Missed a week through illness' },
   });
-  const payment = requireData(
-    await client.POST('/payments', {
-      body: { clientId: 'screenshot-payment', studentId: id, amountMinor: 9000, method: 'card' },
-    }),
-  );
+  const payment = await recordPayment(admin, id, 9000, { method: 'card' });
   await client.POST('/payments/{id}/void', {
     params: { path: { id: payment.id } },
     body: { reason: 'Wrong student' },

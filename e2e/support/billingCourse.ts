@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Locator, Page } from '@playwright/test';
 
-import { requireData } from '@/api/client';
 import type { PaymentRecord } from '@/api/schema';
 
 import type { Actor, DevServer } from './DevServer';
+import { createGroupOf, createStudent, inviteTeacher, recordPayment } from './records';
 
 export interface BillingCourse {
   admin: Actor;
@@ -21,33 +19,20 @@ export interface BillingCourse {
  */
 export async function createBillingCourse(server: DevServer): Promise<BillingCourse> {
   const admin = await server.createCourse();
-  const { client } = admin;
-
-  const inviteTeacher = async (displayName: string, email: string): Promise<string> => {
-    const salaryTerms = { mode: 'percent', rateBasisPoints: 4000, rateMinor: 0 } as const;
-    const body = { displayName, email, role: 'teacher', salaryTerms } as const;
-    return requireData(await client.POST('/teachers', { body })).teacher.id;
-  };
+  const nora = await inviteTeacher(admin, 'Nora Hale', { email: 'hale@example.com' });
+  const omar = await inviteTeacher(admin, 'Omar Reyes', { email: 'reyes@example.com' });
   const teachers = [
-    { membershipId: await inviteTeacher('Nora Hale', 'hale@example.com'), shareBasisPoints: 7000 },
-    {
-      membershipId: await inviteTeacher('Omar Reyes', 'reyes@example.com'),
-      shareBasisPoints: 3000,
-    },
+    { membershipId: nora.id, shareBasisPoints: 7000 },
+    { membershipId: omar.id, shareBasisPoints: 3000 },
   ];
-  const groupInput = { name: 'Algebra', subject: '', monthlyFeeMinor: 9000, teachers, slots: [] };
-  const { id: groupId } = requireData(await client.POST('/groups', { body: groupInput }));
-  const studentInput = { fullName: 'Adam Novak', joins: [{ groupId, startDate: '2027-03-01' }] };
-  const { id: studentId } = requireData(await client.POST('/students', { body: studentInput }));
+  const group = await createGroupOf(admin, nora, { monthlyFeeMinor: 9000, teachers, slots: [] });
+  const studentId = await createStudent(admin, 'Adam Novak', group.id);
 
   return {
     admin,
-    groupId,
+    groupId: group.id,
     studentId,
-    recordPayment: async (amountMinor) => {
-      const body = { clientId: randomUUID(), studentId, amountMinor, method: 'cash' } as const;
-      return requireData(await client.POST('/payments', { body }));
-    },
+    recordPayment: (amountMinor) => recordPayment(admin, studentId, amountMinor),
   };
 }
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { requireData } from '@/api/client';
-
 import type { Actor, DevServer } from './DevServer';
+import { createGroupOf, createStudent, inviteTeacher } from './records';
 
 interface TeachingGroup {
   admin: Actor;
@@ -18,31 +17,20 @@ export async function createTeachingGroup(
   studentNames: string[],
 ): Promise<TeachingGroup> {
   const admin = await server.createCourse({ name: 'Northside School' });
-  const invitation = {
-    displayName: 'Tess Adler',
+  const teacher = await inviteTeacher(admin, 'Tess Adler', {
     email: `${randomUUID()}@example.com`,
-    role: 'teacher',
-  } as const;
-  const { teacher } = requireData(await admin.client.POST('/teachers', { body: invitation }));
-  const group = requireData(
-    await admin.client.POST('/groups', {
-      body: {
-        name: 'Algebra',
-        subject: 'Maths',
-        monthlyFeeMinor: 10_000,
-        teachers: [{ membershipId: teacher.id, shareBasisPoints: 10_000 }],
-        slots: [],
-      },
-    }),
-  );
+    salaryTerms: undefined,
+  });
+  const group = await createGroupOf(admin, teacher, {
+    subject: 'Maths',
+    monthlyFeeMinor: 10_000,
+    slots: [],
+  });
   const studentIds = [];
-  for (const fullName of studentNames) {
-    const body = { fullName, joins: [{ groupId: group.id, startDate: '2027-03-01' }] };
-    studentIds.push(requireData(await admin.client.POST('/students', { body })).id);
-  }
+  for (const name of studentNames) studentIds.push(await createStudent(admin, name, group.id));
   return {
     admin,
-    teacher: await server.signInWithGoogle(invitation.email, invitation.displayName),
+    teacher: await server.signInWithGoogle(teacher.email, teacher.displayName),
     groupId: group.id,
     studentIds,
   };
