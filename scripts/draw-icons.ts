@@ -9,7 +9,7 @@ import { brandColors } from '../mobile/src/theme/tokens';
 const outputDirectory = path.join(__dirname, '../mobile/assets');
 
 /** Android's launcher masks all but the central 72 of an adaptive icon's 108 units. */
-const adaptiveIconScale = 72 / 108;
+const ADAPTIVE_ICON_SCALE = 72 / 108;
 
 function drawBackground(cornerRadius = 0): string {
   return `
@@ -31,12 +31,12 @@ function drawMark(scale = 1, crossColor = brandColors.crossStroke): string {
 
 const images = [
   { name: 'icon', size: 1024, content: drawBackground() + drawMark() },
-  { name: 'adaptive-icon', size: 1024, content: drawMark(adaptiveIconScale) },
+  { name: 'adaptive-icon', size: 1024, content: drawMark(ADAPTIVE_ICON_SCALE) },
   { name: 'adaptive-icon-background', size: 512, content: drawBackground() },
   {
     name: 'adaptive-icon-monochrome',
     size: 1024,
-    content: drawMark(adaptiveIconScale, brandColors.stroke),
+    content: drawMark(ADAPTIVE_ICON_SCALE, brandColors.stroke),
   },
   { name: 'notification-icon', size: 96, content: drawMark(1.45, brandColors.stroke) },
   { name: 'splash-icon', size: 512, content: drawBackground(28) + drawMark() },

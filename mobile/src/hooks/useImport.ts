@@ -26,7 +26,7 @@ export const importFileTypes = [
   'text/plain',
 ];
 
-export const maxImportFileBytes = 5 * 1024 * 1024;
+export const MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024;
 
 /** A picked file. `id` tells two picks of one name apart, since the file may have been edited. */
 export interface ImportSource {

@@ -1,6 +1,6 @@
 import type { AccessCodeKind } from '@/api/schema';
 
-export const accessCodeLength = 8;
+export const ACCESS_CODE_LENGTH = 8;
 
 export const accessCodeKindLabels: Record<AccessCodeKind, string> = {
   student: 'Student code',
@@ -16,10 +16,10 @@ export function extractAccessCode(text: string): string {
   return (embeddedCode ?? text)
     .replace(/[^a-z0-9]/gi, '')
     .toUpperCase()
-    .slice(0, accessCodeLength);
+    .slice(0, ACCESS_CODE_LENGTH);
 }
 
 /** "ABCD-EFGH". */
 export function formatAccessCode(code: string): string {
-  return `${code.slice(0, accessCodeLength / 2)}-${code.slice(accessCodeLength / 2)}`;
+  return `${code.slice(0, ACCESS_CODE_LENGTH / 2)}-${code.slice(ACCESS_CODE_LENGTH / 2)}`;
 }

@@ -34,11 +34,11 @@ export function arrangeDay(lessons: LessonDetail[], date: string, viewer: Viewer
     { title: 'In progress', lessons: [...leftoverLessons, ...selectByState('inProgress')] },
     {
       title: isToday ? 'Later today' : 'Scheduled',
-      lessons: scheduledLessons.filter((lesson) => !hasLessonEnded(lesson, viewer.now)),
+      lessons: scheduledLessons.filter((lesson) => !hasLessonEnded(lesson.summary, viewer.now)),
     },
     {
       title: 'Not started',
-      lessons: scheduledLessons.filter((lesson) => hasLessonEnded(lesson, viewer.now)),
+      lessons: scheduledLessons.filter((lesson) => hasLessonEnded(lesson.summary, viewer.now)),
     },
     { title: 'Finished', lessons: selectByState('done') },
     { title: 'Cancelled', lessons: selectByState('cancelled') },
@@ -54,7 +54,7 @@ function selectFeaturedLesson(lessons: LessonDetail[], viewer: Viewer): LessonDe
     lessons.find(
       (lesson) =>
         lesson.summary.state === 'scheduled' &&
-        !hasLessonEnded(lesson, viewer.now) &&
+        !hasLessonEnded(lesson.summary, viewer.now) &&
         (isOwn(lesson) || !lesson.summary.hasSubstitute),
     )
   );

@@ -13,7 +13,7 @@ import {
   startOfISOWeek,
 } from 'date-fns';
 
-const minutesPerDay = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns midnight of a date, or of a month's first day, in the device's time zone. */
 export function parseLocalDate(dateOrMonth: string): Date {
@@ -43,8 +43,8 @@ export function toLocalTime(hours: number, minutes: number): string {
 /** Adds `minuteCount` to a time of day, wrapping at midnight. */
 export function shiftTime(time: string, minuteCount: number): string {
   const { hours, minutes } = parseTime(time);
-  const remainder = (hours * 60 + minutes + minuteCount) % minutesPerDay;
-  const minuteOfDay = (remainder + minutesPerDay) % minutesPerDay;
+  const remainder = (hours * 60 + minutes + minuteCount) % MINUTES_PER_DAY;
+  const minuteOfDay = (remainder + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return toLocalTime(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
 }
 

@@ -37,7 +37,7 @@ export function canEditLesson(lesson: LessonDetail, now: Date, isAdmin: boolean)
 }
 
 /** Returns whole minutes, rounded down. It is negative when `instant` is after `now`. */
-export function countMinutesSince(instant: string, now: Date): number {
+function countMinutesSince(instant: string, now: Date): number {
   return Math.floor((now.getTime() - Date.parse(instant)) / MS_PER_MINUTE);
 }
 
@@ -45,8 +45,11 @@ export function hasLessonStarted({ state }: LessonSummary): boolean {
   return state === 'inProgress' || state === 'done';
 }
 
-export function hasLessonEnded({ summary }: LessonDetail, now: Date): boolean {
-  return countMinutesSince(summary.scheduledStart, now) >= summary.durationMinutes;
+export function hasLessonEnded(
+  { scheduledStart, durationMinutes }: Pick<LessonSummary, 'scheduledStart' | 'durationMinutes'>,
+  now: Date,
+): boolean {
+  return countMinutesSince(scheduledStart, now) >= durationMinutes;
 }
 
 /** "Starts in 19 minutes", "Starts now" or "Due 2 hours ago". */

@@ -1,7 +1,7 @@
 import { formatDecimalInput, parseDecimal } from './decimal';
 
 /** 100%, in basis points. */
-export const fullBasisPoints = 10_000;
+export const FULL_BASIS_POINTS = 10_000;
 
 export function formatPercentInput(basisPoints: number): string {
   return formatDecimalInput(basisPoints, 2);
@@ -18,5 +18,5 @@ export function formatRoundedPercent(basisPoints: number): string {
 /** Parses a typed percentage into basis points. Returns undefined unless it is from 0 to 100. */
 export function parsePercent(text: string): number | undefined {
   const basisPoints = parseDecimal(text.replace('%', ''), 2);
-  return basisPoints !== undefined && basisPoints <= fullBasisPoints ? basisPoints : undefined;
+  return basisPoints !== undefined && basisPoints <= FULL_BASIS_POINTS ? basisPoints : undefined;
 }

@@ -1,6 +1,6 @@
 import { formatDecimalInput, parseDecimal } from './decimal';
 
-export const hundredthsPerPoint = 100;
+export const HUNDREDTHS_PER_POINT = 100;
 
 /** Formats an exam score or an average without trailing zeros: 3450 is "34.5". */
 export function formatScore(scoreHundredths: number): string {

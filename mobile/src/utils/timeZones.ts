@@ -1,5 +1,7 @@
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 
+import { joinDetails } from './text';
+
 export interface TimeZoneOption {
   value: string;
   label: string;
@@ -22,7 +24,7 @@ export function listTimeZoneOptions(currentTimeZone: string): TimeZoneOption[] {
     return {
       value: zone.name,
       label: zone.countryName === city ? city : `${city}, ${zone.countryName}`,
-      description: [zone.alternativeName, otherCities.join(', ')].filter(Boolean).join(' · '),
+      description: joinDetails(zone.alternativeName, otherCities.join(', ')),
       aliases: zone.group,
     };
   });

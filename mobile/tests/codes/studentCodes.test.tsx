@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { StudentCodesSection } from '@/components/codes/StudentCodesSection';
 
 import { createTestUuid, InMemoryServer, renderScreen, TEST_TODAY, testChildren } from '../support';
+import { pressButton } from '../support/actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 // expo-linking reads the app's schemes from its manifest, which Jest does not have.
@@ -28,10 +29,6 @@ function createServer(): InMemoryServer {
 function renderSection(server: InMemoryServer): ReturnType<typeof renderScreen> {
   const section = <StudentCodesSection studentId={student.id} studentName={student.name} />;
   return renderScreen(section, { server });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a listed code shows its last two characters and its last use', async () => {

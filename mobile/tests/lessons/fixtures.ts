@@ -9,7 +9,7 @@ const group = { id: createTestUuid(1), name: 'IELTS Express' };
 export const LESSON_ID = createTestUuid(2);
 export const ADAM_ID = createTestUuid(11);
 
-export const topics: LessonTopic[] = [
+const topics: LessonTopic[] = [
   { id: createTestUuid(21), title: 'Writing task 1', isCovered: true },
   { id: createTestUuid(22), title: 'Writing task 2', isCovered: false },
 ];

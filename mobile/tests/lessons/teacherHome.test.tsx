@@ -1,13 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { TeacherHomeScreen } from '@/components/agenda/TeacherHomeScreen';
 
 import { createTestUuid, InMemoryServer, renderApp, renderScreen } from '../support';
+import { pressButton } from '../support/actions';
 import { createLesson, createLessonServer, createStartedLesson, LESSON_ID } from './fixtures';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { ReportPreview, ReportValue } from '@/api/schema';
 import { ReportsScreen } from '@/components/reports/ReportsScreen';
 
 import { InMemoryServer, renderScreen } from '../support';
+import { pressButton } from '../support/actions';
 
 const amount: ReportValue = { kind: 'amount', number: 9000, tone: 'neutral' };
 const preview: ReportPreview = {
@@ -34,10 +35,6 @@ function createServer(): InMemoryServer {
   server.respond('get', '/reports/{type}/preview', preview);
   server.handle('post', '/reports/{type}', createFileResponse);
   return server;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the preview says how many more rows the file has', async () => {

@@ -4,7 +4,7 @@ import { createTestUuid } from '../support';
 
 export const algebra = { id: createTestUuid(501), name: 'Algebra' };
 
-export const enrollment: StudentEnrollment = {
+const enrollment: StudentEnrollment = {
   id: createTestUuid(502),
   group: algebra,
   status: 'current',

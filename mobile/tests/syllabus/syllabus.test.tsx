@@ -5,6 +5,7 @@ import { SyllabusScreen } from '@/components/syllabus/SyllabusScreen';
 import { parseTopicTitles } from '@/utils/syllabus';
 
 import { InMemoryServer, renderScreen } from '../support';
+import { pressButton } from '../support/actions';
 
 const syllabus: Syllabus = {
   group: { id: 'algebra', name: 'Algebra' },
@@ -21,10 +22,6 @@ async function renderSyllabus(): Promise<InMemoryServer> {
   server.respond('get', '/groups/{id}/syllabus', syllabus);
   await renderScreen(<SyllabusScreen groupId="algebra" />, { server, role: 'teacher' });
   return server;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a pasted list loses its markers and blank lines', () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { accessCodeLength } from '@/utils/accessCode';
+import { ACCESS_CODE_LENGTH } from '@/utils/accessCode';
 import { joinClassNames } from '@/utils/text';
 
 interface CodeCellsProps {
@@ -14,17 +14,17 @@ interface CodeCellsProps {
 
 /** A code, one character per cell. It is decorative: its parent has the accessibility label. */
 export function CodeCells({ code, hasCursor = false, hasError }: CodeCellsProps): ReactElement {
-  const cursorIndex = hasCursor ? Math.min(code.length, accessCodeLength - 1) : -1;
+  const cursorIndex = hasCursor ? Math.min(code.length, ACCESS_CODE_LENGTH - 1) : -1;
   const restingBorder = hasError ? 'border-danger' : 'border-transparent';
   return (
     <View aria-hidden className="flex-row gap-1">
-      {Array.from({ length: accessCodeLength }, (_, index) => (
+      {Array.from({ length: ACCESS_CODE_LENGTH }, (_, index) => (
         <View
           key={index}
           className={joinClassNames(
             'h-14 flex-1 items-center justify-center rounded-xl border-[1.5px] bg-surface',
             index === cursorIndex && !hasError ? 'border-accent-text' : restingBorder,
-            index === accessCodeLength / 2 && 'ml-2.5',
+            index === ACCESS_CODE_LENGTH / 2 && 'ml-2.5',
           )}
         >
           <Text variant="heading">{code.charAt(index)}</Text>

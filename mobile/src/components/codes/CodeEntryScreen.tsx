@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { Banner, Button, IconTile, Screen, Text, triggerHaptic } from '@/components/ui';
 import { type CodeSignInFailure, useCodeSignIn } from '@/hooks/useCodeSignIn';
-import { accessCodeLength, extractAccessCode } from '@/utils/accessCode';
+import { ACCESS_CODE_LENGTH, extractAccessCode } from '@/utils/accessCode';
 
 import { CodeInput } from './CodeInput';
 import { CodeLockedCard } from './CodeLockedCard';
 
 const incompleteCodeFailure = {
   isWrongCode: true,
-  message: `An access code has ${accessCodeLength} characters.`,
+  message: `An access code has ${ACCESS_CODE_LENGTH} characters.`,
 };
 
 export function CodeEntryScreen({ linkedCode = '' }: { linkedCode?: string }): ReactElement {
@@ -32,7 +32,8 @@ export function CodeEntryScreen({ linkedCode = '' }: { linkedCode?: string }): R
 
   async function submitCode(): Promise<void> {
     setFailure(undefined);
-    const nextFailure = code.length < accessCodeLength ? incompleteCodeFailure : await signIn(code);
+    const nextFailure =
+      code.length < ACCESS_CODE_LENGTH ? incompleteCodeFailure : await signIn(code);
     setFailure(nextFailure);
     if (nextFailure) triggerHaptic('error');
   }
@@ -53,7 +54,7 @@ export function CodeEntryScreen({ linkedCode = '' }: { linkedCode?: string }): R
           Enter your code
         </Text>
         <Text color="muted" align="center">
-          Your course gives each student and parent a code of {accessCodeLength} characters.
+          Your course gives each student and parent a code of {ACCESS_CODE_LENGTH} characters.
         </Text>
       </View>
       <CodeInput

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ExamAverage, ExamBand, ExamStatistics } from '@/api/schema';
 import { Card, Ring, Text } from '@/components/ui';
-import { formatRoundedPercent, fullBasisPoints } from '@/utils/percent';
+import { formatRoundedPercent, FULL_BASIS_POINTS } from '@/utils/percent';
 import { formatScore } from '@/utils/score';
 import { formatCount, joinClassNames } from '@/utils/text';
 
@@ -13,8 +13,8 @@ interface ExamStatisticsCardProps {
   statistics: ExamStatistics;
 }
 
-const maxBarHeight = 44;
-const minBarHeight = 4;
+const MAX_BAR_HEIGHT = 44;
+const MIN_BAR_HEIGHT = 4;
 
 export function ExamStatisticsCard({
   maxScore,
@@ -33,7 +33,7 @@ export function ExamStatisticsCard({
           </Text>
         </View>
         <Ring
-          fraction={average.basisPoints / fullBasisPoints}
+          fraction={average.basisPoints / FULL_BASIS_POINTS}
           label={formatRoundedPercent(average.basisPoints)}
         />
       </View>
@@ -67,7 +67,7 @@ function Distribution({ bands }: { bands: ExamBand[] }): ReactElement {
                 'self-stretch rounded-lg',
                 studentCount > 0 ? 'bg-accent-text' : 'bg-divider',
               )}
-              style={{ height: minBarHeight + (maxBarHeight * studentCount) / largestCount }}
+              style={{ height: MIN_BAR_HEIGHT + (MAX_BAR_HEIGHT * studentCount) / largestCount }}
             />
             <Text variant="micro" color="muted" numberOfLines={1} adjustsFontSizeToFit>
               {index === 0 ? `<${nextMinPercent}%` : `${minPercent}%+`}

@@ -4,7 +4,7 @@ import type { ExamSummary } from '@/api/schema';
 import { Card, LineChart, SectionHeader } from '@/components/ui';
 import { formatRoundedPercent } from '@/utils/percent';
 
-const maxPointCount = 10;
+const MAX_POINT_COUNT = 10;
 
 /** Charts the latest averages of `exams`, which are newest first, once there are two. */
 export function ExamTrendCard({ exams }: { exams: ExamSummary[] }): ReactElement | null {
@@ -12,7 +12,7 @@ export function ExamTrendCard({ exams }: { exams: ExamSummary[] }): ReactElement
     .flatMap(({ title, average }) =>
       average ? [{ label: title, value: average.basisPoints }] : [],
     )
-    .slice(0, maxPointCount)
+    .slice(0, MAX_POINT_COUNT)
     .reverse();
   const latestPoint = points.at(-1);
   if (!latestPoint || points.length < 2) return null;

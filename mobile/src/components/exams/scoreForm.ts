@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ExamRosterEntry } from '@/api/schema';
-import { formatScore, hundredthsPerPoint, parseScore } from '@/utils/score';
+import { formatScore, HUNDREDTHS_PER_POINT, parseScore } from '@/utils/score';
 
 /** The typed text of each score, by student id. */
 export type ScoreTexts = Record<string, string>;
@@ -14,7 +14,7 @@ export function createScoresSchema(maxScore: number): z.ZodType<Scores, ScoreTex
     const scoreHundredths = parseScore(text);
     if (scoreHundredths === undefined) {
       context.addIssue('Enter a number with up to two decimals');
-    } else if (scoreHundredths > maxScore * hundredthsPerPoint) {
+    } else if (scoreHundredths > maxScore * HUNDREDTHS_PER_POINT) {
       context.addIssue(`The maximum is ${maxScore}`);
     }
     return scoreHundredths;

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useToast } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { importFileTypes, type ImportSource, maxImportFileBytes } from '@/hooks/useImport';
+import { importFileTypes, type ImportSource, MAX_IMPORT_FILE_BYTES } from '@/hooks/useImport';
 import { createClientId } from '@/services/clientId';
 
 import { ImportFileStep } from './ImportFileStep';
@@ -16,7 +16,7 @@ export function ImportScreen(): ReactElement {
   const pickFile = async (): Promise<void> => {
     const file = await filePicker.pickFile(importFileTypes);
     if (!file) return;
-    if ((file.sizeBytes ?? 0) > maxImportFileBytes) {
+    if ((file.sizeBytes ?? 0) > MAX_IMPORT_FILE_BYTES) {
       toast.showError('This file is larger than 5 MB. Split it into smaller files.');
     } else {
       setSource({ id: createClientId(), file });

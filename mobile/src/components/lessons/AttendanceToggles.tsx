@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { AttendanceStatus } from '@/api/schema';
-import { Icon, type IconName, Touchable } from '@/components/ui';
+import { attendanceAppearances } from '@/components/progress/attendanceAppearance';
+import { Icon, Touchable } from '@/components/ui';
 import { joinClassNames } from '@/utils/text';
 
 interface AttendanceTogglesProps {
@@ -15,10 +16,10 @@ interface AttendanceTogglesProps {
   onChange: (status: AttendanceStatus | undefined) => void;
 }
 
-const toggles: { status: AttendanceStatus; icon: IconName; selectedClassName: string }[] = [
-  { status: 'present', icon: 'checkmark', selectedClassName: 'bg-success' },
-  { status: 'late', icon: 'time-outline', selectedClassName: 'bg-warning' },
-  { status: 'absent', icon: 'close', selectedClassName: 'bg-danger' },
+const toggles: { status: AttendanceStatus; selectedClassName: string }[] = [
+  { status: 'present', selectedClassName: 'bg-success' },
+  { status: 'late', selectedClassName: 'bg-warning' },
+  { status: 'absent', selectedClassName: 'bg-danger' },
 ];
 
 export function AttendanceToggles({
@@ -33,7 +34,7 @@ export function AttendanceToggles({
       accessibilityRole="radiogroup"
       className={joinClassNames('flex-row gap-1', isStretched && 'grow')}
     >
-      {toggles.map(({ status, icon, selectedClassName }) => {
+      {toggles.map(({ status, selectedClassName }) => {
         const isSelected = status === value;
         return (
           <Touchable
@@ -51,7 +52,10 @@ export function AttendanceToggles({
               disabled && !isSelected && 'opacity-30',
             )}
           >
-            <Icon name={icon} color={isSelected ? 'onTone' : 'muted'} />
+            <Icon
+              name={attendanceAppearances[status].icon}
+              color={isSelected ? 'onTone' : 'muted'}
+            />
           </Touchable>
         );
       })}

@@ -10,7 +10,7 @@ interface ChildSwitcherProps {
   onSelect: (studentId: string) => void;
 }
 
-const maxSegmentCount = 3;
+const MAX_SEGMENT_COUNT = 3;
 
 /** Segments with first names, or a picker with full names where those would not be clear. */
 export function ChildSwitcher({
@@ -19,7 +19,7 @@ export function ChildSwitcher({
   onSelect,
 }: ChildSwitcherProps): ReactElement {
   const firstNames = new Set(students.map(({ name }) => getFirstName(name)));
-  const fitsSegments = students.length <= maxSegmentCount && firstNames.size === students.length;
+  const fitsSegments = students.length <= MAX_SEGMENT_COUNT && firstNames.size === students.length;
   const options = students.map(({ id, name }) => ({
     value: id,
     label: fitsSegments ? getFirstName(name) : name,

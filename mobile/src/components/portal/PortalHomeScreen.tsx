@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PortalHome, PortalLesson, ProgressAttendance } from '@/api/schema';
+import type { PortalHome, ProgressAttendance } from '@/api/schema';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { AttendanceRing } from '@/components/progress/AttendanceRing';
 import { ExamResultList } from '@/components/progress/ExamResultList';
@@ -22,6 +22,7 @@ import { useNow, useToday } from '@/hooks/useClock';
 import { useCourse } from '@/hooks/useCourse';
 import { usePortalHome } from '@/hooks/usePortal';
 import { formatRelativeDate } from '@/utils/dates';
+import { hasLessonEnded } from '@/utils/lessons';
 
 import { NextLessonCard } from './NextLessonCard';
 import { PortalLessonRow } from './PortalLessonRow';
@@ -54,16 +55,12 @@ export function PortalHomeScreen({ student, childSwitcher }: PortalTabProps): Re
   );
 }
 
-function hasEnded(lesson: PortalLesson, now: Date): boolean {
-  return Date.parse(lesson.scheduledStart) + lesson.durationMinutes * 60_000 <= now.getTime();
-}
-
 function HomeCards({ home }: { home: PortalHome }): ReactElement {
   const { currency } = useCourse();
   const today = useToday();
   const now = useNow();
   // The copy that opens offline may be days old.
-  const lessons = home.upcomingLessons.filter((lesson) => !hasEnded(lesson, now));
+  const lessons = home.upcomingLessons.filter((lesson) => !hasLessonEnded(lesson, now));
   const nextLesson = lessons.find((lesson) => lesson.state !== 'cancelled');
   const otherLessons = lessons.filter((lesson) => lesson !== nextLesson);
   const [firstLesson] = lessons;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ProgressAttendance } from '@/api/schema';
 import { Ring } from '@/components/ui';
-import { formatRoundedPercent, fullBasisPoints } from '@/utils/percent';
+import { formatRoundedPercent, FULL_BASIS_POINTS } from '@/utils/percent';
 
 interface AttendanceRingProps {
   attendance: ProgressAttendance | undefined;
@@ -20,7 +20,7 @@ export function AttendanceRing({
   return (
     <Ring
       size={size}
-      fraction={(rateBasisPoints ?? 0) / fullBasisPoints}
+      fraction={(rateBasisPoints ?? 0) / FULL_BASIS_POINTS}
       label={rateBasisPoints === undefined ? '–' : formatRoundedPercent(rateBasisPoints)}
       caption={hasCaption ? 'attended' : undefined}
     />

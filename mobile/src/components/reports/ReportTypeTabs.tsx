@@ -12,10 +12,10 @@ interface ReportTypeTabsProps {
   onChange: (type: ReportType) => void;
 }
 
-const maxSegmentCount = 3;
+const MAX_SEGMENT_COUNT = 3;
 
 export function ReportTypeTabs({ reports, value, onChange }: ReportTypeTabsProps): ReactElement {
-  if (reports.length <= maxSegmentCount) {
+  if (reports.length <= MAX_SEGMENT_COUNT) {
     const options = reports.map(({ type, label }) => ({ value: type, label }));
     return <SegmentedControl options={options} value={value} onChange={onChange} />;
   }

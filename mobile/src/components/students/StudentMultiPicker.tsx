@@ -8,23 +8,20 @@ import { describeStudentGroups } from './StudentRow';
 import { StudentSearchSheet, type StudentSheetProps } from './StudentSearchSheet';
 
 interface StudentMultiPickerProps extends StudentSheetProps {
-  /** The students who are ticked each time the sheet opens. */
-  selected?: readonly NamedReference[];
   onConfirm: (students: NamedReference[]) => void;
 }
 
 /** A sheet for choosing several students. It closes on confirmation. */
 export function StudentMultiPicker({
-  selected = [],
   onConfirm,
   title = 'Choose students',
   ...sheetProps
 }: StudentMultiPickerProps): ReactElement {
-  const [picked, setPicked] = useState([...selected]);
+  const [picked, setPicked] = useState<NamedReference[]>([]);
   const [wasOpen, setWasOpen] = useState(sheetProps.isOpen);
   if (wasOpen !== sheetProps.isOpen) {
     setWasOpen(sheetProps.isOpen);
-    if (sheetProps.isOpen) setPicked([...selected]);
+    if (sheetProps.isOpen) setPicked([]);
   }
 
   const isPicked = (id: string): boolean => picked.some((student) => student.id === id);

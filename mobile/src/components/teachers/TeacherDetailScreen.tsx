@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Teacher, TeacherDetail, TeacherSalaryPeriod } from '@/api/schema';
+import { roleLabels } from '@/components/accounts/roleLabels';
 import { SalarySummaryCard } from '@/components/salaries/SalarySummaryCard';
 import {
   Avatar,
@@ -91,9 +92,7 @@ function TeacherSections({ detail, salaryCard }: TeacherSectionsProps): ReactEle
           <Text variant="heading" accessibilityRole="header">
             {teacher.displayName}
           </Text>
-          <Text variant="caption">
-            {joinDetails(teacher.role === 'admin' ? 'Admin' : 'Teacher', teacher.email)}
-          </Text>
+          <Text variant="caption">{joinDetails(roleLabels[teacher.role], teacher.email)}</Text>
         </View>
       </View>
       {!teacher.isActive && (

@@ -11,7 +11,6 @@ interface CardProps {
   variant?: 'filled' | 'outlined' | 'hero';
   hasError?: boolean;
   onPress?: () => void;
-  accessibilityLabel?: string;
   className?: string;
   children: ReactNode;
 }
@@ -26,7 +25,6 @@ export function Card({
   variant = 'filled',
   hasError = false,
   onPress,
-  accessibilityLabel,
   className,
   children,
 }: CardProps): ReactElement {
@@ -35,7 +33,6 @@ export function Card({
   return (
     <Container
       {...(onPress && { onPress })}
-      accessibilityLabel={accessibilityLabel}
       className={joinClassNames(
         'gap-3',
         variantClassNames[variant],

@@ -12,7 +12,6 @@ interface ChipProps extends Action {
   isSelected?: boolean;
   /** Shows that the chip opens a list of choices. */
   hasMenu?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function Chip({
@@ -21,14 +20,13 @@ export function Chip({
   icon,
   isSelected = false,
   hasMenu = false,
-  accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'onAccent' : 'muted';
   return (
     <Touchable
       haptic
       onPress={onPress}
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-selected={isSelected}
       className="min-h-11 min-w-11 max-w-64 justify-center"
     >

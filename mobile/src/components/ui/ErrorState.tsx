@@ -8,18 +8,11 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
-  /** Replaces the title while the device is offline. */
-  offlineMessage?: string;
   /** Replaces the title after a timeout or 5xx on a device that is online. */
   unreachableTitle?: string;
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-  offlineMessage = 'Not available offline',
-  unreachableTitle,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry, unreachableTitle }: ErrorStateProps): ReactElement {
   const isOnline = useIsOnline();
   const action = { label: 'Retry', icon: 'refresh', onPress: () => void onRetry() } as const;
   return isOnline ? (
@@ -34,7 +27,7 @@ export function ErrorState({
     <EmptyState
       icon="cloud-offline"
       tone="warning"
-      title={offlineMessage}
+      title="Not available offline"
       message="This will load as soon as you are connected."
       action={action}
     />

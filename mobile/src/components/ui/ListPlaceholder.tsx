@@ -8,7 +8,6 @@ export interface ListPlaceholderProps {
   query?: QueryState;
   skeleton?: ReactNode;
   empty?: ReactNode;
-  offlineMessage?: string;
   unreachableTitle?: string;
 }
 
@@ -17,17 +16,11 @@ export function ListPlaceholder({
   query,
   skeleton = <SkeletonList rowCount={7} />,
   empty,
-  offlineMessage,
   unreachableTitle,
 }: ListPlaceholderProps): ReactElement {
   if (query && hasBlockingError(query)) {
     return (
-      <ErrorState
-        error={query.error}
-        onRetry={query.refetch}
-        offlineMessage={offlineMessage}
-        unreachableTitle={unreachableTitle}
-      />
+      <ErrorState error={query.error} onRetry={query.refetch} unreachableTitle={unreachableTitle} />
     );
   }
   return <>{query && query.data === undefined ? skeleton : empty}</>;

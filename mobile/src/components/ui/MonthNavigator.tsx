@@ -7,22 +7,15 @@ import { PeriodNavigator } from './PeriodNavigator';
 interface MonthNavigatorProps {
   month: string;
   onChange: (month: string) => void;
-  minMonth?: string;
   maxMonth?: string;
 }
 
-export function MonthNavigator({
-  month,
-  onChange,
-  minMonth,
-  maxMonth,
-}: MonthNavigatorProps): ReactElement {
-  const hasPrevious = minMonth === undefined || month > minMonth;
+export function MonthNavigator({ month, onChange, maxMonth }: MonthNavigatorProps): ReactElement {
   const hasNext = maxMonth === undefined || month < maxMonth;
   return (
     <PeriodNavigator
       label={formatMonth(month)}
-      onPrevious={hasPrevious ? () => onChange(shiftMonth(month, -1)) : undefined}
+      onPrevious={() => onChange(shiftMonth(month, -1))}
       onNext={hasNext ? () => onChange(shiftMonth(month, 1)) : undefined}
     />
   );

@@ -8,7 +8,6 @@ import { StaleDataNotice } from './StaleDataNotice';
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
-  offlineMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -16,13 +15,10 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,
-  offlineMessage,
   children,
 }: QueryViewProps<Data>): ReactElement {
   if (hasBlockingError(query)) {
-    return (
-      <ErrorState error={query.error} onRetry={query.refetch} offlineMessage={offlineMessage} />
-    );
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   if (query.data === undefined) return <>{skeleton}</>;
   return (

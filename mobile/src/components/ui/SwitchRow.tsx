@@ -7,15 +7,9 @@ import { ListRow, type ListRowProps } from './ListRow';
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -25,7 +19,6 @@ export function SwitchRow({
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
-          disabled={disabled}
           color={colors.accentText}
           hitSlop={12}
         />

@@ -19,7 +19,7 @@ import {
   Touchable,
   useDisclosure,
 } from '@/components/ui';
-import { formatPercent, fullBasisPoints } from '@/utils/percent';
+import { formatPercent, FULL_BASIS_POINTS } from '@/utils/percent';
 
 import {
   addTeacher,
@@ -94,7 +94,7 @@ export function TeacherSharesSection({ form }: { form: GroupForm }): ReactElemen
           </View>
         ))}
         <SegmentedBar
-          total={fullBasisPoints}
+          total={FULL_BASIS_POINTS}
           segments={fields.map(({ displayName }, index) => ({
             label: displayName,
             value: shares[index] ?? 0,

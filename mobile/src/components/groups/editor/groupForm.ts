@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { CourseMembership, GroupDetail, GroupSlot, NamedReference } from '@/api/schema';
 import { createAmountSchema, createRequiredTextSchema, percentSchema } from '@/utils/formSchemas';
 import { type Currency, formatAmountInput } from '@/utils/money';
-import { formatPercentInput, fullBasisPoints, parsePercent } from '@/utils/percent';
+import { formatPercentInput, FULL_BASIS_POINTS, parsePercent } from '@/utils/percent';
 
 interface TeacherShare<Share> {
   membershipId: string;
@@ -34,7 +34,7 @@ function sum(values: number[]): number {
 /** Returns the message for shares that do not total 100%, and otherwise undefined. */
 export function validateShareTotal(sharesBasisPoints: number[]): string | undefined {
   const total = sum(sharesBasisPoints);
-  if (total === fullBasisPoints) return undefined;
+  if (total === FULL_BASIS_POINTS) return undefined;
   return `Shares must total 100. Now ${formatPercentInput(total)}.`;
 }
 
@@ -98,7 +98,7 @@ export function addTeacher(
   teachers: readonly TeacherShareValues[],
   { id, name }: NamedReference,
 ): TeacherShareValues[] {
-  const remainingBasisPoints = fullBasisPoints - sum(parseShares(teachers));
+  const remainingBasisPoints = FULL_BASIS_POINTS - sum(parseShares(teachers));
   const shareBasisPoints = formatPercentInput(Math.max(0, remainingBasisPoints));
   const extended = [...teachers, { membershipId: id, displayName: name, shareBasisPoints }];
   return remainingBasisPoints > 0 ? extended : divideEqually(extended);

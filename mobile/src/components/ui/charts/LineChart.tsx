@@ -12,7 +12,6 @@ interface LineChartProps {
   seriesLabel?: string;
   hasAxes?: boolean;
   formatValue?: (value: number) => string;
-  height?: number;
 }
 
 export function LineChart({
@@ -21,8 +20,8 @@ export function LineChart({
   seriesLabel = 'Value',
   hasAxes = false,
   formatValue = String,
-  height = hasAxes ? 180 : 104,
 }: LineChartProps): ReactElement {
+  const height = hasAxes ? 180 : 104;
   const color = useForegroundColor('accent');
   const chartTheme = useChartTheme();
   // The x values are indexes, because the library merges points that have the same label.

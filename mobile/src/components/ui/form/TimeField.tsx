@@ -16,7 +16,7 @@ interface TimeInputProps extends PickerFrameProps {
   onChange: (time: string) => void;
 }
 
-export function TimeInput({ value, onChange, ...boxProps }: TimeInputProps): ReactElement {
+function TimeInput({ value, onChange, ...boxProps }: TimeInputProps): ReactElement {
   const picker = useDisclosure();
   return (
     <>

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { CardList, type CardListProps } from './CardList';
 import { Screen, type ScreenProps } from './Screen';
 
-interface ListScreenProps<Item>
-  extends CardListProps<Item>, Omit<ScreenProps, 'isScrollable' | 'offlineMessage'> {
+interface ListScreenProps<Item> extends CardListProps<Item>, Omit<ScreenProps, 'isScrollable'> {
   /** Sheets and dialogs that belong to the screen. */
   children?: ReactNode;
 }
