@@ -55,8 +55,8 @@ type acknowledgement struct {
 	err           error
 }
 
-// cutServerConnections ends the child server's connections to the test's own database, and no others.
-func cutServerConnections(t *testing.T, course *apitest.Course) {
+// terminateServerConnections ends the child server's connections to the test's own database, and no others.
+func terminateServerConnections(t *testing.T, course *apitest.Course) {
 	t.Helper()
 	require.Positive(t, apitest.QueryValue[int](course.Server, `
 		SELECT count(pg_terminate_backend(pid)) FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1`,
@@ -92,7 +92,7 @@ func TestAcknowledgedPaymentsSurviveKillsAndCutConnections(t *testing.T) {
 			process.kill()
 			process.start()
 		case 0:
-			cutServerConnections(t, course)
+			terminateServerConnections(t, course)
 		}
 	}
 

@@ -43,8 +43,8 @@ func Month(month calendar.Month) *Value { return &Value{Kind: "month", Text: mon
 // Text is a value in the user's words.
 func Text(text string) *Value { return &Value{Kind: "text", Text: text} }
 
-// KeepChanged returns the changes whose value before differs from their value after.
-func KeepChanged(changes ...Change) []Change {
+// FilterChanged returns the changes whose value before differs from their value after.
+func FilterChanged(changes ...Change) []Change {
 	var changed []Change
 	for _, change := range changes {
 		if change.Before == nil || change.After == nil || *change.Before != *change.After {

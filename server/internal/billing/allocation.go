@@ -85,7 +85,7 @@ func (l *Ledger) insertAllocations(ctx context.Context, allocations []allocation
 	}
 	params := store.InsertAllocationsParams{CourseID: l.course.ID}
 	for _, allocation := range allocations {
-		l.rememberCharge(allocation.charge)
+		l.snapshotCharge(allocation.charge)
 		params.PaymentIds = append(params.PaymentIds, allocation.paymentID)
 		params.ChargeIds = append(params.ChargeIds, allocation.charge.ID)
 		params.Amounts = append(params.Amounts, allocation.amountMinor)
@@ -107,15 +107,15 @@ func (l *Ledger) releaseAllocations(ctx context.Context, releases []store.Alloca
 	}
 	charges, err := l.queries.ReleaseAllocations(ctx, params)
 	for _, charge := range charges {
-		l.rememberCharge(charge)
+		l.snapshotCharge(charge)
 		l.markUnsettled(charge.StudentID)
 	}
 	return err
 }
 
-// followChargeEdits makes the money on edited charges follow them. A charge that falls below its
+// reconcileAllocations updates the allocations of edited charges. A charge that falls below its
 // paid part releases its newest allocations, and new shares make the splits of its payments stale.
-func (l *Ledger) followChargeEdits(ctx context.Context, edits []chargeEdit) error {
+func (l *Ledger) reconcileAllocations(ctx context.Context, edits []chargeEdit) error {
 	excessMinor := map[uuid.UUID]int64{}
 	hasNewShares := map[uuid.UUID]bool{}
 	var chargeIDs []uuid.UUID

@@ -46,7 +46,7 @@ func (l *Ledger) updateCharges(ctx context.Context, edits []chargeEdit, kind api
 	for index := range edits {
 		before, after := edits[index].before, &edits[index].after
 		after.AmountMinor = computeAmount(*after)
-		l.rememberCharge(before)
+		l.snapshotCharge(before)
 		l.pending.totals.addCharged(before, after.AmountMinor-before.AmountMinor)
 		l.markUnsettled(before.StudentID)
 		updates[index] = store.UpdateChargesParams{
@@ -70,7 +70,7 @@ func (l *Ledger) updateCharges(ctx context.Context, edits []chargeEdit, kind api
 	}
 
 	// Money is released first, because a constraint keeps paid_minor within amount_minor.
-	if err := l.followChargeEdits(ctx, edits); err != nil {
+	if err := l.reconcileAllocations(ctx, edits); err != nil {
 		return err
 	}
 	if err := l.queries.UpdateCharges(ctx, updates).Close(); err != nil {

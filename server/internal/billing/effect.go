@@ -39,9 +39,9 @@ func (l *Ledger) FinishWithEffect(ctx context.Context, studentID uuid.UUID) (api
 	}, nil
 }
 
-// rememberCharge keeps the first known state of a charge that is about to change.
-func (l *Ledger) rememberCharge(charge store.Charge) {
-	if _, isRemembered := l.pending.chargesBefore[charge.ID]; !isRemembered {
+// snapshotCharge keeps the first known state of a charge that is about to change.
+func (l *Ledger) snapshotCharge(charge store.Charge) {
+	if _, hasSnapshot := l.pending.chargesBefore[charge.ID]; !hasSnapshot {
 		l.pending.chargesBefore[charge.ID] = &charge
 	}
 }
@@ -50,12 +50,12 @@ func (l *Ledger) listChargeChanges(ctx context.Context, studentID uuid.UUID, cha
 	rows, err := l.queries.ListLedgerChargesOfStudent(ctx, store.ListLedgerChargesOfStudentParams{CourseID: l.course.ID, StudentID: studentID})
 	changes := []api.LedgerChargeChange{}
 	for _, row := range rows {
-		remembered, isRemembered := chargesBefore[row.Charge.ID]
-		before, after := optional.GetOrZero(remembered), row.Charge
-		if isRemembered && (before.State != after.State || before.AmountMinor != after.AmountMinor || before.PaidMinor != after.PaidMinor) {
+		snapshot, hasSnapshot := chargesBefore[row.Charge.ID]
+		before, after := optional.GetOrZero(snapshot), row.Charge
+		if hasSnapshot && (before.State != after.State || before.AmountMinor != after.AmountMinor || before.PaidMinor != after.PaidMinor) {
 			changes = append(changes, api.LedgerChargeChange{
 				Charge:            ToLedgerCharge(after, row.GroupName),
-				IsNew:             remembered == nil,
+				IsNew:             snapshot == nil,
 				AmountBeforeMinor: before.AmountMinor,
 				PaidBeforeMinor:   before.PaidMinor,
 			})

@@ -102,7 +102,7 @@ func (l *Ledger) updateEnrollment(ctx context.Context, before, after store.Enrol
 	if err != nil {
 		return err
 	}
-	changes := audit.KeepChanged(
+	changes := audit.FilterChanged(
 		audit.Change{Label: "Start date", Before: audit.Date(before.StartDate), After: audit.Date(after.StartDate)},
 		audit.Change{Label: "Last day", Before: describeEndDate(before), After: describeEndDate(after)},
 		audit.Change{Label: "Billed from", Before: audit.Month(before.FirstBillingMonth), After: audit.Month(after.FirstBillingMonth)},
@@ -178,7 +178,7 @@ func describeEndDate(enrollment store.Enrollment) *audit.Value {
 
 // describePricingChanges takes the zero value as before for a new enrollment.
 func describePricingChanges(before, after store.Enrollment) []audit.Change {
-	return audit.KeepChanged(
+	return audit.FilterChanged(
 		audit.Change{
 			Label:  "First month",
 			Before: describePricing(before.StartPricing, before.StartAmountMinor),

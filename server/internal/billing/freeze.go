@@ -35,7 +35,7 @@ func (l *Ledger) FreezeMonth(ctx context.Context, studentID uuid.UUID, month cal
 		return err
 	}
 	entry := audit.Entry{Action: "frozenMonth.create", Summary: "Froze " + month.Format(auditMonthLayout), StudentID: &studentID}
-	return l.applyFreezeChange(ctx, keepEnrollments(covering, changedIDs), month, api.ChargeAdjustmentKindFreeze, entry)
+	return l.applyFreezeChange(ctx, filterEnrollments(covering, changedIDs), month, api.ChargeAdjustmentKindFreeze, entry)
 }
 
 // UnfreezeMonth removes the freezes that FreezeMonth makes with the same arguments. A charge gets
@@ -52,7 +52,7 @@ func (l *Ledger) UnfreezeMonth(ctx context.Context, studentID uuid.UUID, month c
 		return err
 	}
 	entry := audit.Entry{Action: "frozenMonth.delete", Summary: "Removed the freeze of " + month.Format(auditMonthLayout), StudentID: &studentID}
-	return l.applyFreezeChange(ctx, keepEnrollments(selected, changedIDs), month, api.ChargeAdjustmentKindUnfreeze, entry)
+	return l.applyFreezeChange(ctx, filterEnrollments(selected, changedIDs), month, api.ChargeAdjustmentKindUnfreeze, entry)
 }
 
 // selectEnrollments returns the student's enrollments with the given ids, or all when there are none.
@@ -70,10 +70,10 @@ func (l *Ledger) selectEnrollments(ctx context.Context, studentID uuid.UUID, ids
 			return nil, problem.NotFound("enrollment")
 		}
 	}
-	return keepEnrollments(enrollments, ids), nil
+	return filterEnrollments(enrollments, ids), nil
 }
 
-func keepEnrollments(enrollments []store.Enrollment, ids []uuid.UUID) []store.Enrollment {
+func filterEnrollments(enrollments []store.Enrollment, ids []uuid.UUID) []store.Enrollment {
 	return slices.DeleteFunc(enrollments, func(enrollment store.Enrollment) bool { return !slices.Contains(ids, enrollment.ID) })
 }
 

@@ -69,5 +69,5 @@ func (l *Ledger) describeSplitChange(ctx context.Context, before, after money.Sp
 		}
 		changes = append(changes, audit.Change{Label: label, Before: audit.Amount(linesBefore[recipient]), After: audit.Amount(linesAfter[recipient])})
 	}
-	return audit.KeepChanged(changes...), err
+	return audit.FilterChanged(changes...), err
 }

@@ -64,7 +64,7 @@ func (s *Service) UpdateCourse(ctx context.Context, input api.UpdateCourseJSONRe
 		}
 		err = audit.Record(ctx, queries, audit.Entry{
 			CourseID: after.ID, ActorID: &admin.ID, Time: now, Action: "course.update", Summary: "Changed the course's details",
-			Changes: audit.KeepChanged(
+			Changes: audit.FilterChanged(
 				audit.Change{Label: "Name", Before: audit.Text(before.Name), After: audit.Text(after.Name)},
 				audit.Change{Label: "Currency", Before: audit.Text(before.Currency), After: audit.Text(after.Currency)},
 				audit.Change{Label: "Time zone", Before: audit.Text(before.TimeZone), After: audit.Text(after.TimeZone)},

@@ -24,10 +24,10 @@ func createCourse(t *testing.T) *apitest.Course {
 
 // buildInput describes a group with a fee of 120 that meets on Tuesdays and Thursdays.
 func buildInput(teacherID uuid.UUID) api.GroupInput {
-	return api.GroupInput{Name: "Algebra", Subject: "Maths", MonthlyFeeMinor: 12000, Teachers: giveWholeShare(teacherID), Slots: tuesdayAndThursday}
+	return api.GroupInput{Name: "Algebra", Subject: "Maths", MonthlyFeeMinor: 12000, Teachers: buildWholeShare(teacherID), Slots: tuesdayAndThursday}
 }
 
-func giveWholeShare(teacherID uuid.UUID) []api.GroupShare {
+func buildWholeShare(teacherID uuid.UUID) []api.GroupShare {
 	return []api.GroupShare{{MembershipID: teacherID, ShareBasisPoints: 10000}}
 }
 

@@ -137,7 +137,7 @@ func (e editor) updateGroup(ctx context.Context, groupID uuid.UUID, input api.Gr
 		return result, err
 	}
 
-	changes := audit.KeepChanged(
+	changes := audit.FilterChanged(
 		audit.Change{Label: "Monthly fee", Before: audit.Amount(stored.MonthlyFeeMinor), After: audit.Amount(input.MonthlyFeeMinor)})
 	shareVersionID := stored.ShareVersionID
 	if !haveSameElements(result.before.teachers, result.after.teachers) {

@@ -45,7 +45,7 @@ func TestAccessChangesAtOnceEvenForNextMonth(t *testing.T) {
 	formerTeacher, newTeacher := course.CreateTeacher("Nora Hale"), course.CreateTeacher("Omar Reyes")
 	group := createGroup(course, buildInput(formerTeacher.ID))
 	input := buildUpdate(group)
-	input.Teachers, input.AppliesFrom = giveWholeShare(newTeacher.ID), new(api.ChangeTimingNextMonth)
+	input.Teachers, input.AppliesFrom = buildWholeShare(newTeacher.ID), new(api.ChangeTimingNextMonth)
 
 	updateGroup(course, group.ID, input)
 

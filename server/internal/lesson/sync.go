@@ -66,7 +66,7 @@ func (s *Service) SyncAttendance(ctx context.Context, input api.AttendanceSyncIn
 		var appliedEdits []edit
 		for index, item := range input.Items {
 			edit := edit{AttendanceSyncItem: item, editedAt: toServerTime(item.OccurredAt, input.DeviceTime, now)}
-			results[index] = state.judgeEdit(edit)
+			results[index] = state.evaluateEdit(edit)
 			if results[index].Outcome == api.AttendanceSyncOutcomeApplied {
 				state.appliedItems[itemKey{item.LessonID, item.ID}] = true
 				appliedEdits = append(appliedEdits, edit)
@@ -125,7 +125,7 @@ func loadSyncState(
 	return state, nil
 }
 
-func (s *syncState) judgeEdit(edit edit) api.AttendanceSyncResult {
+func (s *syncState) evaluateEdit(edit edit) api.AttendanceSyncResult {
 	lessonIndex := slices.IndexFunc(s.lessons, func(lesson store.Lesson) bool { return lesson.ID == edit.LessonID })
 	if lessonIndex < 0 {
 		return rejectEdit(edit, problem.NotFound("lesson"))

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"fmt"
 
+	"classtally/server/internal/optional"
 	"classtally/server/internal/problem"
 )
 
@@ -13,10 +14,7 @@ const defaultLimit = 50
 
 // GetLimit returns the page size for the optional limit parameter.
 func GetLimit(limit *int) int {
-	if limit == nil {
-		return defaultLimit
-	}
-	return *limit
+	return optional.GetOr(limit, defaultLimit)
 }
 
 // DecodeCursor returns the sort key in cursor, or firstPageKey when cursor is absent.

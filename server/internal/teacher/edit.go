@@ -96,7 +96,7 @@ func (e editor) updateMember(ctx context.Context, before store.Membership, input
 	after, err := e.queries.UpdateTeacher(ctx, store.UpdateTeacherParams{
 		CourseID: before.CourseID, ID: before.ID, Role: string(input.Role), DisplayName: strings.TrimSpace(input.DisplayName), Email: email,
 	})
-	changes := audit.KeepChanged(
+	changes := audit.FilterChanged(
 		audit.Change{Label: "Name", Before: audit.Text(before.DisplayName), After: audit.Text(after.DisplayName)},
 		audit.Change{Label: "E-mail", Before: audit.Text(before.Email), After: audit.Text(after.Email)},
 		audit.Change{Label: "Role", Before: audit.Text(roleLabels[before.Role]), After: audit.Text(roleLabels[after.Role])},
