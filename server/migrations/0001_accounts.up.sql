@@ -92,4 +92,4 @@ CREATE TABLE salary_payouts (
     FOREIGN KEY (course_id, handed_over_by) REFERENCES memberships (course_id, id) ON DELETE CASCADE,
     CHECK ((voided_at IS NULL) = (void_reason IS NULL))
 );
-CREATE INDEX salary_payouts_month_index ON salary_payouts (course_id, membership_id, month);
+CREATE INDEX salary_payouts_month_index ON salary_payouts (course_id, membership_id, month) INCLUDE (amount_minor, voided_at);

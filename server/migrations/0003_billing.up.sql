@@ -249,7 +249,8 @@ CREATE TABLE teacher_month_totals (
     membership_id   uuid NOT NULL,
     month           date NOT NULL,
     collected_minor bigint NOT NULL,
-    PRIMARY KEY (course_id, membership_id, month),
+    -- Running totals read every month of a teacher from the index alone.
+    PRIMARY KEY (course_id, membership_id, month) INCLUDE (collected_minor),
     FOREIGN KEY (course_id, membership_id) REFERENCES memberships (course_id, id) ON DELETE CASCADE
 );
 

@@ -194,7 +194,7 @@ CREATE TABLE teacher_month_lessons (
     membership_id uuid NOT NULL,
     month         date NOT NULL CHECK (extract(day FROM month) = 1),
     lesson_count  integer NOT NULL CHECK (lesson_count >= 0),
-    PRIMARY KEY (course_id, membership_id, month),
+    PRIMARY KEY (course_id, membership_id, month) INCLUDE (lesson_count),
     FOREIGN KEY (course_id, membership_id) REFERENCES memberships (course_id, id) ON DELETE CASCADE
 );
 

@@ -3,7 +3,6 @@ package dashboard
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -60,7 +59,7 @@ func (s *Service) GetDashboard(ctx context.Context) (dashboard api.Dashboard, er
 		if err != nil {
 			return err
 		}
-		todayLessons, err := lesson.ListDayLessons(ctx, queries, courseID, today)
+		todayLessons, todayCount, err := lesson.ListCurrentLessons(ctx, queries, admin.Course, now, maxTodayLessonCount)
 		if err != nil {
 			return err
 		}
@@ -70,7 +69,7 @@ func (s *Service) GetDashboard(ctx context.Context) (dashboard api.Dashboard, er
 			Cash:                  cash,
 			Debt:                  api.DashboardDebt{AmountMinor: debt.AmountMinor, StudentCount: debt.StudentCount},
 			Salaries:              salaries,
-			TodayLessons:          api.DashboardLessons{Items: selectCurrentLessons(todayLessons, now), TotalCount: len(todayLessons)},
+			TodayLessons:          api.DashboardLessons{Items: todayLessons, TotalCount: todayCount},
 			OverdueLessons:        api.DashboardLessons{Items: overdueLessons, TotalCount: overdueCount},
 			UnscheduledGroupCount: setup.UnscheduledGroupCount,
 			Setup: api.DashboardSetup{
@@ -98,17 +97,4 @@ func getCash(ctx context.Context, queries *store.Queries, courseID uuid.UUID, to
 		cash.Trend = append(cash.Trend, api.DashboardCashMonth{Month: month.Month, AmountMinor: month.CollectedMinor})
 	}
 	return cash, nil
-}
-
-// selectCurrentLessons shortens a day's lessons, which are in start order, to maxTodayLessonCount.
-// Lessons that ended before now are dropped first.
-func selectCurrentLessons(lessons []api.LessonSummary, now time.Time) []api.LessonSummary {
-	for len(lessons) > maxTodayLessonCount && getScheduledEnd(lessons[0]).Before(now) {
-		lessons = lessons[1:]
-	}
-	return lessons[:min(len(lessons), maxTodayLessonCount)]
-}
-
-func getScheduledEnd(summary api.LessonSummary) time.Time {
-	return summary.ScheduledStart.Add(time.Duration(summary.DurationMinutes) * time.Minute)
 }

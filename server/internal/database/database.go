@@ -42,6 +42,8 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*DB, e
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
 	// Compiling a plan takes longer than running any of the server's queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default assumes spinning disks, and makes the planner scan a whole table for a few rows.
+	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		registerUUIDCodec(connection.TypeMap())
 		return nil

@@ -56,13 +56,30 @@ func RegenerateGroupLessons(ctx context.Context, queries *store.Queries, courseI
 }
 
 // RegenerateCourseLessons is RegenerateGroupLessons for every group. Call it in the transaction that
-// changes the course's time zone or deactivates a teacher.
+// changes the course's time zone.
 func RegenerateCourseLessons(ctx context.Context, queries *store.Queries, courseID uuid.UUID, now time.Time) error {
 	lastDate, err := regenerateLessons(ctx, queries, courseID, nil, now)
 	if err != nil {
 		return err
 	}
 	return queries.SetLessonHorizon(ctx, store.SetLessonHorizonParams{CourseID: courseID, GeneratedUntil: &lastDate})
+}
+
+// ReleaseSubstitute returns the coming lessons of a deactivated substitute to their groups' teachers.
+// Call it in the transaction that deactivates them. It does not authorize.
+func ReleaseSubstitute(ctx context.Context, queries *store.Queries, course access.Course, membershipID uuid.UUID, now time.Time) error {
+	groupIDs, err := queries.ListSubstitutedGroupIDs(ctx, store.ListSubstitutedGroupIDsParams{
+		CourseID: course.ID, MembershipID: membershipID, Today: course.DateOf(now),
+	})
+	if err != nil {
+		return err
+	}
+	for _, groupID := range groupIDs {
+		if err := RegenerateGroupLessons(ctx, queries, course.ID, groupID, now); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // regenerateLessons takes a fixed number of round trips for any number of groups, and returns the

@@ -3,6 +3,7 @@ package lesson
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -93,10 +94,25 @@ func (s *Service) ListLessonDays(ctx context.Context, params api.ListLessonDaysP
 	return api.LessonDayList{Items: days}, err
 }
 
-// ListDayLessons returns every lesson of date, earliest first. It does not authorize.
-func ListDayLessons(ctx context.Context, queries *store.Queries, courseID uuid.UUID, date calendar.Date) ([]api.LessonSummary, error) {
-	rows, err := queries.ListLessonsOfDay(ctx, store.ListLessonsOfDayParams{CourseID: courseID, LessonDate: date})
-	return describeLessons(rows), err
+// ListCurrentLessons returns at most limit of today's lessons, earliest first, and the count of all.
+// Lessons that ended before now are left out first. It does not authorize.
+func ListCurrentLessons(
+	ctx context.Context, queries *store.Queries, course access.Course, now time.Time, limit int,
+) (items []api.LessonSummary, totalCount int, err error) {
+	times, err := queries.ListLessonTimesOfDay(ctx, store.ListLessonTimesOfDayParams{CourseID: course.ID, LessonDate: course.DateOf(now)})
+	if err != nil {
+		return nil, 0, err
+	}
+	totalCount = len(times)
+	for len(times) > limit && times[0].ScheduledStart.Add(time.Duration(times[0].DurationMinutes)*time.Minute).Before(now) {
+		times = times[1:]
+	}
+	params := store.ListLessonsByIDsParams{CourseID: course.ID}
+	for _, row := range times[:min(len(times), limit)] {
+		params.Ids = append(params.Ids, row.ID)
+	}
+	rows, err := queries.ListLessonsByIDs(ctx, params)
+	return describeLessons(rows), totalCount, err
 }
 
 // ListOverdueLessons returns the latest limit lessons before today that were never started or never

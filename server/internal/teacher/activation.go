@@ -31,7 +31,7 @@ func (s *Service) DeactivateTeacher(ctx context.Context, membershipID uuid.UUID)
 		if err := e.checkHasNoGroups(ctx, member); err != nil {
 			return err
 		}
-		if err := lesson.RegenerateCourseLessons(ctx, e.queries, member.CourseID, e.now); err != nil {
+		if err := lesson.ReleaseSubstitute(ctx, e.queries, e.admin.Course, member.ID, e.now); err != nil {
 			return err
 		}
 		return e.recordAudit(ctx, member.ID, "membership.deactivate", "Deactivated "+member.DisplayName,

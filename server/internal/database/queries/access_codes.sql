@@ -17,7 +17,7 @@ SELECT * FROM access_codes WHERE course_id = @course_id AND id = @id FOR NO KEY 
 -- name: LockActiveAccessCodesOfStudents :many
 SELECT * FROM access_codes
 WHERE access_codes.course_id = @course_id AND kind = @kind AND revoked_at IS NULL
-  AND id IN (SELECT access_code_id FROM access_code_students WHERE student_id = ANY(@student_ids::uuid[]))
+  AND id = ANY(ARRAY(SELECT access_code_id FROM access_code_students WHERE student_id = ANY(@student_ids::uuid[])))
 ORDER BY id
 FOR NO KEY UPDATE;
 

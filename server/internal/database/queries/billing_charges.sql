@@ -54,10 +54,13 @@ ORDER BY month, sequence_number;
 
 -- name: MarkBegunFrozenMonths :exec
 UPDATE frozen_months SET has_begun = true
-FROM effective_frozen_months AS effective
-WHERE effective.course_id = @course_id AND effective.student_id = ANY (@student_ids::uuid[])
-  AND frozen_months.enrollment_id = effective.enrollment_id AND frozen_months.month = effective.month
-  AND frozen_months.month <= @current_month AND NOT frozen_months.has_begun;
+WHERE frozen_months.enrollment_id = ANY (ARRAY(
+      SELECT id FROM enrollments WHERE enrollments.course_id = @course_id AND student_id = ANY (@student_ids::uuid[])
+  ))
+  AND frozen_months.month <= @current_month AND NOT frozen_months.has_begun
+  AND frozen_months.month = ANY (ARRAY(
+      SELECT month FROM effective_frozen_months effective WHERE effective.enrollment_id = frozen_months.enrollment_id
+  ));
 
 -- name: RefreshCarriedCharges :exec
 UPDATE charges SET carried_from_frozen = NOT carried_from_frozen

@@ -1,5 +1,5 @@
 -- name: ListImportGroups :many
-SELECT id, name, monthly_fee_minor FROM groups WHERE course_id = @course_id AND active ORDER BY fold_text(name), id;
+SELECT id, name, monthly_fee_minor FROM groups WHERE course_id = @course_id AND active ORDER BY name COLLATE "und-x-icu", id;
 
 -- name: ListImportIdentities :many
 SELECT full_name, phone, parent_phone, import_key FROM students WHERE course_id = @course_id;

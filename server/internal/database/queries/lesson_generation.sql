@@ -62,3 +62,7 @@ JOIN schedule_slots ON schedule_slots.course_id = groups.course_id AND schedule_
 WHERE group_teachers.course_id = @course_id AND group_teachers.membership_id = ANY(@teacher_ids::uuid[])
   AND groups.active AND groups.id <> @excluded_group_id
 ORDER BY schedule_slots.weekday, schedule_slots.start_minute, memberships.sequence_number;
+
+-- name: ListSubstitutedGroupIDs :many
+SELECT DISTINCT group_id FROM lessons
+WHERE course_id = @course_id AND teacher_membership_id = @membership_id AND lesson_date >= @today AND has_substitute;

@@ -13,10 +13,15 @@ WHERE lesson_summaries.course_id = @course_id
 ORDER BY lesson_summaries.lesson_date, start_minute, id
 LIMIT sqlc.arg(row_limit)::integer;
 
--- name: ListLessonsOfDay :many
-SELECT * FROM lesson_summaries
+-- name: ListLessonTimesOfDay :many
+SELECT id, scheduled_start, duration_minutes FROM lessons
 WHERE course_id = @course_id AND lesson_date = @lesson_date
 ORDER BY start_minute, id;
+
+-- name: ListLessonsByIDs :many
+SELECT * FROM lesson_summaries
+WHERE course_id = @course_id AND id IN (SELECT unnest(sqlc.arg(ids)::uuid[]))
+ORDER BY lesson_date, start_minute, id;
 
 -- name: ListLessonDays :many
 SELECT lesson_date,
@@ -107,10 +112,11 @@ ORDER BY group_teachers.share_basis_points DESC, memberships.sequence_number;
 
 -- name: LockEditableLessons :many
 -- The visible lessons, and those still assigned to a teacher who has left the group and may have
--- taught them offline.
+-- taught them offline. A parameter inside (SELECT …) is hidden from the planner, which then reuses
+-- one plan.
 SELECT * FROM lessons
-WHERE lessons.course_id = @course_id AND id = ANY(sqlc.arg(ids)::uuid[])
-  AND (sqlc.narg(viewer_id)::uuid IS NULL OR teacher_membership_id = sqlc.narg(viewer_id) OR EXISTS (
+WHERE lessons.course_id = @course_id AND id = ANY(ARRAY(SELECT unnest(sqlc.arg(ids)::uuid[])))
+  AND ((SELECT sqlc.narg(viewer_id)::uuid) IS NULL OR teacher_membership_id = sqlc.narg(viewer_id) OR EXISTS (
       SELECT FROM lesson_teachers
       WHERE lesson_teachers.lesson_id = lessons.id AND lesson_teachers.membership_id = sqlc.narg(viewer_id)))
 ORDER BY id

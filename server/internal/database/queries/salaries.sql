@@ -1,22 +1,22 @@
 -- Each member's figures for one month, and their payouts over all months.
 -- name: ListSalaryFigures :many
 SELECT memberships.id, memberships.display_name, memberships.role, memberships.active,
-       coalesce(totals.collected_minor, 0)::bigint AS collected_minor,
-       coalesce(lessons.lesson_count, 0)::integer AS lesson_count,
+       coalesce((
+           SELECT totals.collected_minor FROM teacher_month_totals totals
+           WHERE totals.course_id = @course_id AND totals.membership_id = memberships.id AND totals.month = @month
+       ), 0)::bigint AS collected_minor,
+       coalesce((
+           SELECT lessons.lesson_count FROM teacher_month_lessons lessons
+           WHERE lessons.course_id = @course_id AND lessons.membership_id = memberships.id AND lessons.month = @month
+       ), 0)::integer AS lesson_count,
        coalesce(payouts.month_minor, 0)::bigint AS paid_minor,
        coalesce(payouts.total_minor, 0)::bigint AS total_paid_minor
 FROM memberships
-LEFT JOIN teacher_month_totals totals
-    ON totals.course_id = @course_id AND totals.membership_id = memberships.id AND totals.month = @month
-LEFT JOIN teacher_month_lessons lessons
-    ON lessons.course_id = @course_id AND lessons.membership_id = memberships.id AND lessons.month = @month
-LEFT JOIN (
-    SELECT membership_id, sum(amount_minor) AS total_minor,
-           sum(amount_minor) FILTER (WHERE salary_payouts.month = @month) AS month_minor
+CROSS JOIN LATERAL (
+    SELECT sum(amount_minor) AS total_minor, sum(amount_minor) FILTER (WHERE salary_payouts.month = @month) AS month_minor
     FROM salary_payouts
-    WHERE salary_payouts.course_id = @course_id AND voided_at IS NULL
-    GROUP BY membership_id
-) payouts ON payouts.membership_id = memberships.id
+    WHERE salary_payouts.course_id = @course_id AND salary_payouts.membership_id = memberships.id AND voided_at IS NULL
+) payouts
 WHERE memberships.course_id = @course_id
 ORDER BY memberships.display_name COLLATE "und-x-icu", memberships.sequence_number;
 
