@@ -35,7 +35,7 @@ export function describeSalaryBasis(
 /** "Paid $500 · $760 left", "Paid $300" or "Nothing paid yet". */
 export function describePayoutProgress(salary: Salary, currency: Currency): string {
   if (salary.paidMinor === 0) {
-    return salary.earnedMinor > 0 ? 'Nothing paid yet' : 'Nothing to pay';
+    return salary.earnedMinor > 0 ? 'Nothing paid yet' : 'Nothing to pay for this month';
   }
   return joinDetails(
     `Paid ${formatMoney(salary.paidMinor, currency)}`,

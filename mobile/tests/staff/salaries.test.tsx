@@ -67,3 +67,15 @@ test('a payout cannot be saved offline', async () => {
   expect(screen.getByText('Connect to record payments')).toBeOnTheScreen();
   expect(button).toBeDisabled();
 });
+
+test('the current month leads to the previous one while an earlier salary is unpaid', async () => {
+  const server = new InMemoryServer();
+  const outstanding = { amountMinor: 200_00, teacherCount: 1 };
+  server.respond('get', '/salaries', { ...createSalaryList([createSalary()]), outstanding });
+  const onMonthChange = jest.fn();
+  await renderScreen(<SalariesSection month="2027-03" onMonthChange={onMonthChange} />, { server });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See February' }));
+
+  expect(onMonthChange).toHaveBeenCalledWith('2027-02');
+});

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { CashierSection } from '@/components/cashier/CashierSection';
 import { DebtsSection } from '@/components/debts/DebtsSection';
@@ -15,19 +15,23 @@ const sections = [
   { value: 'salaries', label: 'Salaries', reportType: 'salaries' },
 ] as const;
 
-/** The section and the cashier's period are route parameters, so that a link can set them. */
+/** The section and its period are route parameters, so that a link sets or resets them. */
 export function FinanceScreen(): ReactElement {
-  const params = useLocalSearchParams<{ section?: string; period?: string; date?: string }>();
+  const params = useLocalSearchParams<{
+    section?: string;
+    period?: string;
+    date?: string;
+    month?: string;
+  }>();
   const today = useToday();
   const currentMonth = useCurrentMonth();
-  const [salaryMonth, setSalaryMonth] = useState<string>();
   const section = sections.find(({ value }) => value === params.section) ?? sections[0];
   const date = params.date ?? today;
   const month = {
     cashier: getMonthOf(date),
     // The Debts section covers all months, and so does its report.
     debts: '',
-    salaries: salaryMonth ?? currentMonth,
+    salaries: params.month ?? currentMonth,
   }[section.value];
 
   return (
@@ -81,7 +85,10 @@ export function FinanceScreen(): ReactElement {
       )}
       {section.value === 'debts' && <DebtsSection />}
       {section.value === 'salaries' && (
-        <SalariesSection month={month} onMonthChange={setSalaryMonth} />
+        <SalariesSection
+          month={month}
+          onMonthChange={(value) => router.setParams({ month: value })}
+        />
       )}
     </Screen>
   );

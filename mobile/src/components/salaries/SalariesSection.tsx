@@ -15,6 +15,8 @@ import { useCurrentMonth } from '@/hooks/useClock';
 import { CONNECTION_REQUIRED_MESSAGE } from '@/hooks/useIdempotentSave';
 import { useMoney } from '@/hooks/useMoney';
 import { useSalaries } from '@/hooks/useSalaries';
+import { shiftMonth } from '@/utils/calendar';
+import { formatMonthName } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 import { SalaryCard } from './SalaryCard';
@@ -39,7 +41,9 @@ export function SalariesSection({ month, onMonthChange }: SalariesSectionProps):
       header={
         <>
           <MonthNavigator month={month} onChange={onMonthChange} maxMonth={currentMonth} />
-          {query.data && query.data.items.length > 0 && <SalaryTotals list={query.data} />}
+          {query.data && query.data.items.length > 0 && (
+            <SalaryTotals list={query.data} month={month} onMonthChange={onMonthChange} />
+          )}
         </>
       }
       skeleton={
@@ -66,9 +70,19 @@ export function SalariesSection({ month, onMonthChange }: SalariesSectionProps):
   );
 }
 
-function SalaryTotals({ list }: { list: SalaryList }): ReactElement {
+function SalaryTotals({
+  list,
+  month,
+  onMonthChange,
+}: SalariesSectionProps & { list: SalaryList }): ReactElement {
   const { formatMoney } = useMoney();
   const { amountMinor, teacherCount } = list.outstanding;
+  const hasEarlierSalaryDue = month === useCurrentMonth() && amountMinor > list.remainingMinor;
+  const previousMonth = shiftMonth(month, -1);
+  const showPreviousMonth = {
+    label: `See ${formatMonthName(previousMonth)}`,
+    onPress: () => onMonthChange(previousMonth),
+  };
   return (
     <>
       <StatRow
@@ -82,6 +96,7 @@ function SalaryTotals({ list }: { list: SalaryList }): ReactElement {
         <Banner
           icon="wallet"
           message={`All months: ${formatMoney(amountMinor)} to ${formatCount(teacherCount, 'teacher')}`}
+          action={hasEarlierSalaryDue ? showPreviousMonth : undefined}
         />
       )}
     </>
