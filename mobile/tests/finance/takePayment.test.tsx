@@ -94,3 +94,13 @@ test('a changed ledger is shown first, and the next save carries its version', a
   const versions = server.getRequests('post', '/payments').map(({ body }) => body.ledgerVersion);
   expect(versions).toEqual([1, 2]);
 });
+
+test('a course without students leads from the payer list to a new student', async () => {
+  const server = new InMemoryServer();
+  server.respond('get', '/students', { items: [] });
+  const { getPath } = await renderScreen(<TakePaymentScreen />, { server });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'New student' }));
+
+  expect(getPath()).toBe('/admin/students/new');
+});

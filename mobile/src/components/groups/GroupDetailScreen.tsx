@@ -20,6 +20,7 @@ import { formatPercent } from '@/utils/percent';
 import { groupSlotsByTime } from '@/utils/slots';
 import { formatCount, joinDetails } from '@/utils/text';
 
+import { EmptyGroup } from './EmptyGroup';
 import { GroupDetailSkeleton, GroupHeading } from './GroupHeading';
 import { GroupLinks } from './GroupLinks';
 import { GroupMemberRow } from './GroupMemberRow';
@@ -76,13 +77,7 @@ export function GroupDetailScreen({ groupId }: { groupId: string }): ReactElemen
   );
 
   const noStudents = group?.isActive ? (
-    <EmptyState
-      icon="people"
-      title="No students yet"
-      message="Their monthly charges start when they join."
-      action={{ label: 'Add students', icon: 'add', onPress: addStudents }}
-      secondaryAction={{ label: 'New student', onPress: createStudent }}
-    />
+    <EmptyGroup onChooseStudents={addStudents} onCreateStudent={createStudent} />
   ) : (
     <EmptyState icon="people" title="No students" message="Restoring the group brings them back." />
   );
@@ -99,6 +94,13 @@ export function GroupDetailScreen({ groupId }: { groupId: string }): ReactElemen
       renderItem={(member) => <GroupMemberRow member={member} />}
       skeleton={<GroupDetailSkeleton />}
       empty={section === 'students' && noStudents}
+      listFooter={
+        section === 'students' &&
+        group?.isActive &&
+        group.members.length > 0 && (
+          <Button label="New student" icon="add" variant="secondary" onPress={createStudent} />
+        )
+      }
       footer={
         group?.isActive === false && (
           <Button

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { StudentPicker } from '@/components/students/StudentPicker';
@@ -12,6 +13,11 @@ import { createSplitDraft, parseSplit } from './splitDraft';
 interface TakePaymentScreenProps {
   initialStudentId?: string;
   initialPrefill?: PaymentPrefill;
+}
+
+/** Replaces this screen, because the new student's own screen offers Take payment. */
+function openNewStudent(): void {
+  router.replace('/admin/students/new');
 }
 
 export function TakePaymentScreen({
@@ -55,6 +61,7 @@ export function TakePaymentScreen({
         onClose={() => setIsPickerOpen(false)}
         title="Choose student"
         includesArchived
+        onCreateStudent={studentId === undefined ? openNewStudent : undefined}
         onSelect={(student) => setStudentId(student.id)}
       />
     </>

@@ -11,6 +11,8 @@ export interface StudentSheetProps {
   title?: string;
   excludedIds?: readonly string[];
   includesArchived?: boolean;
+  /** Offered when the list is empty. The sheet closes first. */
+  onCreateStudent?: () => void;
 }
 
 interface StudentSearchSheetProps extends StudentSheetProps {
@@ -23,6 +25,7 @@ export function StudentSearchSheet({
   title = 'Choose a student',
   excludedIds = [],
   includesArchived = false,
+  onCreateStudent,
   renderStudent,
   ...sheetProps
 }: StudentSearchSheetProps): ReactElement {
@@ -37,6 +40,13 @@ export function StudentSearchSheet({
     filter: includesArchived ? 'all' : 'active',
     isEnabled: sheetProps.isOpen,
   });
+  const createAction = onCreateStudent && {
+    label: 'New student',
+    onPress: () => {
+      sheetProps.onClose();
+      onCreateStudent();
+    },
+  };
 
   return (
     <ListSheet
@@ -53,12 +63,18 @@ export function StudentSearchSheet({
       }}
       empty={
         searchText ? (
-          <EmptyState icon="search" title="No matches" message="Try another name or number." />
+          <EmptyState
+            icon="search"
+            title="No matches"
+            message="Try another name or number."
+            secondaryAction={createAction}
+          />
         ) : (
           <EmptyState
             icon="people"
             title="No students to choose"
             message="Add students from the Students tab."
+            action={createAction}
           />
         )
       }
