@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { LessonDetail, LessonTopic } from '@/api/schema';
 import {
+  type Action,
   IconTile,
   ListCard,
   ListRow,
@@ -10,6 +12,7 @@ import {
   Text,
   useDisclosure,
 } from '@/components/ui';
+import { useIsAdmin, useMembership } from '@/hooks/useCourse';
 import type { LessonChanges } from '@/hooks/useLessonChanges';
 import { suggestNextTopic } from '@/utils/lessons';
 import { joinDetails } from '@/utils/text';
@@ -35,11 +38,23 @@ export function TopicAndNotesCard({
   const notesSheet = useDisclosure();
   const topic = topics.find(({ id }) => id === lesson.topicId);
   const suggestedTopic = suggestNextTopic(topics);
-  const canChooseTopic = isEditable && topics.length > 0;
+  const { membershipId } = useMembership();
+  // A substitute has access to the lesson, but not to the group's syllabus.
+  const canEditSyllabus =
+    useIsAdmin() || lesson.groupTeachers.some(({ id }) => id === membershipId);
+
+  const getTopicAction = (): Action | undefined => {
+    if (!isEditable) return undefined;
+    if (topics.length > 0) return { label: topic ? 'Change' : 'Choose', onPress: topicSheet.open };
+    if (!canEditSyllabus) return undefined;
+    const syllabusPath = `/staff/groups/${lesson.summary.group.id}/syllabus`;
+    return { label: 'Add topics', onPress: () => router.push(syllabusPath) };
+  };
+  const topicAction = getTopicAction();
 
   const describeTopic = (): string => {
     if (topic) return `Topic ${topics.indexOf(topic) + 1} of ${topics.length}`;
-    if (topics.length === 0) return 'This group has no syllabus yet';
+    if (topics.length === 0) return 'No syllabus yet';
     return isEditable && suggestedTopic ? `Next up: ${suggestedTopic.title}` : '';
   };
   const createOption = (option: LessonTopic): Option<string> => ({
@@ -65,11 +80,11 @@ export function TopicAndNotesCard({
           title={topic?.title ?? 'No topic'}
           subtitle={describeTopic()}
           leading={<IconTile icon="book-outline" tone="accent" />}
-          onPress={canChooseTopic ? topicSheet.open : undefined}
+          onPress={topicAction?.onPress}
           trailing={
-            canChooseTopic && (
+            topicAction && (
               <Text variant="captionStrong" color="accent">
-                {topic ? 'Change' : 'Choose'}
+                {topicAction.label}
               </Text>
             )
           }
