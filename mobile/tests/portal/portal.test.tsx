@@ -113,3 +113,18 @@ test('a day with two lessons takes the colour of its worse mark', () => {
 
   expect(days).toMatchObject([{ tone: 'danger', label: 'Present in Algebra, Absent in German' }]);
 });
+
+test('"See all" opens the week of the next lesson', async () => {
+  const upcomingLessons = ['2027-03-23', '2027-03-25'].map((date, index) => ({
+    ...lesson,
+    id: createTestUuid(index + 1),
+    date,
+    scheduledStart: `${date}T09:00:00Z`,
+  }));
+  const server = createServer({ ...adamsHome, upcomingLessons });
+  await renderApp('/portal/home', { server, role: 'student' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+
+  expect(await screen.findByText('22 to 28 Mar 2027')).toBeOnTheScreen();
+});

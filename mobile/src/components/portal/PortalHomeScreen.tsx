@@ -30,7 +30,6 @@ import type { PortalTabProps } from './PortalTab';
 import { describeStart, summarizeBalance } from './portalText';
 
 const openProgress = (): void => router.navigate('/portal/progress');
-const openSchedule = (): void => router.navigate('/portal/schedule');
 
 export function PortalHomeScreen({ student, childSwitcher }: PortalTabProps): ReactElement {
   const query = usePortalHome(student.id);
@@ -64,6 +63,8 @@ function HomeCards({ home }: { home: PortalHome }): ReactElement {
   const nextLesson = lessons.find((lesson) => lesson.state !== 'cancelled');
   const otherLessons = lessons.filter((lesson) => lesson !== nextLesson);
   const [firstLesson] = lessons;
+  const openSchedule = (): void =>
+    router.navigate({ pathname: '/portal/schedule', params: { date: firstLesson?.date } });
 
   return (
     <>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { Chip, EmptyState, ListScreen, PeriodNavigator, SkeletonList } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
@@ -12,25 +13,30 @@ import type { PortalTabProps } from './PortalTab';
 import { describeStart } from './portalText';
 import { createScheduleEntries } from './scheduleEntries';
 
+/** Shows the week of the `date` route parameter, or the current week without one. */
 export function PortalScheduleScreen({ student, childSwitcher }: PortalTabProps): ReactElement {
   const today = useToday();
-  const [weekOffset, setWeekOffset] = useState(0);
-  const weekStart = shiftDate(getWeekStart(today), weekOffset * 7);
+  const params = useLocalSearchParams<{ date?: string }>();
+  const weekStart = getWeekStart(params.date ?? today);
   const query = usePortalSchedule(student.id, weekStart);
-  const showNextWeek = (): void => setWeekOffset(weekOffset + 1);
+  const showNextWeek = (): void => router.setParams({ date: shiftDate(weekStart, 7) });
 
   return (
     <ListScreen
       variant="tab"
       title="Schedule"
-      actions={weekOffset !== 0 && <Chip label="This week" onPress={() => setWeekOffset(0)} />}
+      actions={
+        weekStart !== getWeekStart(today) && (
+          <Chip label="This week" onPress={() => router.setParams({ date: undefined })} />
+        )
+      }
       toolbar={
         <>
           {childSwitcher}
           <PeriodNavigator
             unit="week"
             label={formatDateRange(weekStart, shiftDate(weekStart, 6))}
-            onPrevious={() => setWeekOffset(weekOffset - 1)}
+            onPrevious={() => router.setParams({ date: shiftDate(weekStart, -7) })}
             onNext={showNextWeek}
           />
         </>
