@@ -10,6 +10,7 @@ async function renderEditor(loadedStudent = student): Promise<InMemoryServer> {
   server.respond('get', '/students/{id}', loadedStudent);
   server.respond('post', '/students/preview', effect);
   server.respond('put', '/students/{id}', loadedStudent);
+  server.respond('get', '/codes', { items: [] });
   await renderScreen(<EditStudentScreen />, { server, role: 'admin', params: { id: student.id } });
   await screen.findByLabelText('Full name');
   return server;
@@ -84,4 +85,11 @@ test('after a conflict, the latest version can be loaded into the form', async (
   fireEvent.press(await screen.findByRole('button', { name: 'Reload student' }));
 
   expect(await screen.findByDisplayValue('Adam Nowak')).toBeVisible();
+});
+
+test('the editor offers both access codes', async () => {
+  await renderEditor();
+
+  expect(screen.getByRole('button', { name: 'Generate student code' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Generate parent code' })).toBeOnTheScreen();
 });

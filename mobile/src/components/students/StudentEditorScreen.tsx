@@ -5,7 +5,8 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { NamedReference, StudentDetail } from '@/api/schema';
 import { CorrectionPreview } from '@/components/charges/CorrectionPreview';
-import { Button, FormScreen, navigateBack, useToast } from '@/components/ui';
+import { StudentCodesSection } from '@/components/codes/StudentCodesSection';
+import { Button, FormScreen, navigateBack, SectionHeader, useToast } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useGroupOptions } from '@/hooks/useGroups';
 import { useMoney } from '@/hooks/useMoney';
@@ -111,6 +112,12 @@ function StudentForm({ loadedStudent, initialGroup, onReload }: StudentFormProps
       {student?.isActive !== false && <StudentGroupFields control={control} student={student} />}
       <StudentFreezeFields control={control} student={student} />
       <CorrectionPreview change={change} />
+      {student && (
+        <>
+          <SectionHeader title="Access codes" />
+          <StudentCodesSection studentId={student.id} studentName={student.fullName} />
+        </>
+      )}
     </FormScreen>
   );
 }
