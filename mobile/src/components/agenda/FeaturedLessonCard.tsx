@@ -39,6 +39,7 @@ export function FeaturedLessonCard({ lesson, topics, now }: FeaturedLessonCardPr
             ? `${summary.markedCount} of ${formatCount(roster.length, 'student')} marked`
             : joinDetails(
                 formatCount(roster.length, 'student'),
+                summary.hasSubstitute && 'Substitute',
                 nextTopic && `Next topic: ${nextTopic.title}`,
               )}
         </Text>

@@ -11,7 +11,7 @@ export function OverdueLessonsScreen(): ReactElement {
   const lessons = flattenPages(query.data);
   return (
     <ListScreen
-      title="Open lessons"
+      title="Unfinished lessons"
       header={
         Boolean(lessons?.length) && (
           <Text color="muted">

@@ -60,10 +60,11 @@ export function StatementRow({
   const change =
     adjustment &&
     `${formatMoney(adjustment.amountBeforeMinor)} to ${formatMoney(adjustment.amountAfterMinor)}`;
-  const context = joinDetails(formatShortDate(entry.date, today), groupName, change);
+  const date = formatShortDate(entry.date, today);
+  const context = groupName ? [joinDetails(date, groupName), change] : [joinDetails(date, change)];
   // The explanation shares a line only with the date, so that it does not break in the middle.
   const needsOwnLine = Boolean(groupName || change || entry.note || entry.breakdown?.proration);
-  const subtitle = [context, explanation].filter(Boolean).join(needsOwnLine ? '\n' : ' · ');
+  const subtitle = [...context, explanation].filter(Boolean).join(needsOwnLine ? '\n' : ' · ');
   const { amount, word } = describeBalance(entry.balanceMinor);
   const balance = { owes: `owes ${amount}`, credit: `${amount} credit`, settled: word }[word];
   return (

@@ -79,7 +79,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             wrapperStyle={{ bottom: bottomOffset + keyboardHeight }}
             style={{
               backgroundColor: colors.surface,
-              borderColor: colors.border,
+              borderColor: colors[appearances[toast.kind].color],
               borderRadius: radii.control,
               borderWidth: 1,
               marginHorizontal: 20,
