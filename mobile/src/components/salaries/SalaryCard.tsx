@@ -5,23 +5,15 @@ import { View } from 'react-native';
 import type { Salary } from '@/api/schema';
 import { Avatar, Card, ProgressBar, Text, TextButton, Touchable } from '@/components/ui';
 import { useMoney } from '@/hooks/useMoney';
-import {
-  describeLoweredPayout,
-  describePayoutProgress,
-  describeSalaryBasis,
-  getPaidFraction,
-} from '@/utils/salaries';
+import { describePayoutProgress, describeSalaryBasis, getPaidFraction } from '@/utils/salaries';
 import { joinDetails } from '@/utils/text';
 
+import { RunningTotalNote } from './RunningTotalNote';
 import { SalaryStatusBadge } from './SalaryStatusBadge';
 
 export function SalaryCard({ salary }: { salary: Salary }): ReactElement {
   const { formatMoney, currency } = useMoney();
-  const { teacher, month, remainingMinor, runningTotalMinor } = salary;
-  const runningTotalNote =
-    runningTotalMinor < 0
-      ? `All months: overpaid by ${formatMoney(-runningTotalMinor)}`
-      : `All months: ${formatMoney(runningTotalMinor)} to pay`;
+  const { teacher, month, remainingMinor } = salary;
 
   return (
     <Card>
@@ -62,11 +54,7 @@ export function SalaryCard({ salary }: { salary: Salary }): ReactElement {
           />
         )}
       </View>
-      {runningTotalMinor !== remainingMinor && (
-        <Text variant="caption" color="warning" className="-mt-2">
-          {describeLoweredPayout(salary, currency) ?? runningTotalNote}
-        </Text>
-      )}
+      <RunningTotalNote salary={salary} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Teacher, TeacherDetail, TeacherSalaryPeriod } from '@/api/schema';
 import { roleLabels } from '@/components/accounts/roleLabels';
+import { RunningTotalNote } from '@/components/salaries/RunningTotalNote';
 import { SalarySummaryCard } from '@/components/salaries/SalarySummaryCard';
 import {
   Avatar,
@@ -38,6 +39,7 @@ export function TeacherDetailScreen({ membershipId }: { membershipId: string }):
     <QueryView query={salaryQuery} skeleton={<SkeletonCard height={190} />}>
       {({ salary }) => (
         <SalarySummaryCard salary={salary}>
+          <RunningTotalNote salary={salary} />
           <Button
             label="Salary breakdown"
             variant="secondary"
