@@ -130,3 +130,20 @@ test('a teacher sees their salary by group and shares the payslip', async ({
 
   expect(payslip.fileName).toMatch(/\.pdf$/);
 });
+
+test('a new student joins the group that was just created', async ({ page, app, server }) => {
+  await app.signIn(await server.createCourse());
+  // Opening the student editor caches the list of groups before the group exists.
+  await page.getByRole('button', { name: /^Bring in your students/ }).click();
+  await page.getByRole('button', { name: /^Add one student/ }).click();
+  await app.waitForNetworkIdle();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Create group' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Algebra');
+  await page.getByRole('textbox', { name: 'Monthly fee' }).fill('90');
+  await page.getByRole('button', { name: 'Save group' }).click();
+
+  await page.getByRole('button', { name: 'New student' }).click();
+
+  await expect(page.getByRole('radio', { name: /16 of 31 days/ })).toBeChecked();
+});

@@ -6,7 +6,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { NamedReference, StudentDetail } from '@/api/schema';
 import { CorrectionPreview } from '@/components/charges/CorrectionPreview';
 import { StudentCodesSection } from '@/components/codes/StudentCodesSection';
-import { Button, FormScreen, navigateBack, SectionHeader, useToast } from '@/components/ui';
+import {
+  Button,
+  FormScreen,
+  navigateBack,
+  omitCachedData,
+  SectionHeader,
+  useToast,
+} from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useGroupOptions } from '@/hooks/useGroups';
 import { useMoney } from '@/hooks/useMoney';
@@ -32,7 +39,7 @@ export function NewStudentScreen(): ReactElement {
   const groupsQuery = useGroupOptions();
   if (!groupId) return <StudentForm />;
   return (
-    <EditorLoader title="New student" query={groupsQuery}>
+    <EditorLoader title="New student" query={omitCachedData(groupsQuery)}>
       {(groups) => <StudentForm initialGroup={groups.find(({ id }) => id === groupId)} />}
     </EditorLoader>
   );
