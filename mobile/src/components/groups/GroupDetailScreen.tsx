@@ -34,6 +34,11 @@ const sectionOptions = [
   { value: 'details', label: 'Details' },
 ] as const;
 
+function hasFigures({ members, totals }: GroupDetail): boolean {
+  const amounts = [totals.chargedMinor, totals.collectedMinor, totals.unpaidMinor];
+  return members.length > 0 || amounts.some((amountMinor) => amountMinor !== 0);
+}
+
 export function GroupDetailScreen({ groupId }: { groupId: string }): ReactElement {
   const { formatMoney } = useMoney();
   const query = useGroup(groupId);
@@ -55,7 +60,7 @@ export function GroupDetailScreen({ groupId }: { groupId: string }): ReactElemen
       {group.isActive && group.slots.length === 0 && (
         <Banner tone="warning" message="No schedule yet. Add weekly times." onPress={openEditor} />
       )}
-      <GroupTotalsCard totals={group.totals} />
+      {hasFigures(group) && <GroupTotalsCard totals={group.totals} />}
       <SegmentedControl options={sectionOptions} value={section} onChange={setSection} />
       {section === 'students' && group.members.length > 0 && (
         <SectionHeader

@@ -73,7 +73,7 @@ export function StudentSearchSheet({
           <EmptyState
             icon="people"
             title="No students to choose"
-            message="Add students from the Students tab."
+            message={createAction ? undefined : 'Add students from the Students tab.'}
             action={createAction}
           />
         )
