@@ -39,6 +39,12 @@ interface RefundFormProps {
   initialChargeId?: string;
 }
 
+function describeMissingCredit(balanceMinor: number): string {
+  return balanceMinor > 0
+    ? 'There is no credit to refund. What a reduced charge frees goes to the unpaid charges first.'
+    : 'There is no credit to refund. Reduce a paid charge to free some.';
+}
+
 export function RefundForm({
   student,
   balanceMinor,
@@ -127,7 +133,7 @@ export function RefundForm({
         onChangeText={() => setIsAmountTyped(true)}
       />
       {refundableMinor === 0 && !savedRefund && (
-        <Banner message="There is no credit to refund. Reduce a paid charge to free some: it settles unpaid charges first." />
+        <Banner message={describeMissingCredit(balanceMinor)} />
       )}
       <CashDetailFields
         control={control}
