@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: '.', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: './bench', testMatch: '*.ts' },
     {
       name: 'screenshots',
       testDir: './screenshots',

@@ -88,3 +88,14 @@ export async function collectFee(
 ): Promise<void> {
   await recordPayment(admin, await createStudent(admin, 'Adam Novak', group.id), amountMinor);
 }
+
+/** Adds students named "Student 0001" and so on, who are in no group. */
+export async function importStudents({ client }: Actor, studentCount: number): Promise<void> {
+  const names = Array.from(
+    { length: studentCount },
+    (_, index) => `Student ${String(index + 1).padStart(4, '0')}`,
+  );
+  const form = new FormData();
+  form.append('file', new Blob([['Full name', ...names].join('\n')]), 'students.csv');
+  await client.POST('/imports', { body: { file: 'students.csv' }, bodySerializer: () => form });
+}

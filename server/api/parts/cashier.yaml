@@ -4,8 +4,18 @@ paths:
       operationId: listPayments
       summary: Lists the payments and refunds of up to 31 days, newest first, voided ones included.
       parameters:
-        - { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/LocalDate' } }
-        - { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/LocalDate' } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/LocalDate' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/LocalDate' },
+          }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -44,7 +54,12 @@ paths:
       operationId: getFinanceCharts
       summary: Returns charged against collected for the six months up to month, and for its groups.
       parameters:
-        - { name: month, in: query, required: true, schema: { $ref: '#/components/schemas/YearMonth' } }
+        - {
+            name: month,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/YearMonth' },
+          }
       responses:
         '200':
           description: The figures.
