@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/chromium';
@@ -6,6 +8,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
   fullyParallel: true,
+  // Each worker keeps about one core busy, with a browser, a server and a database of its own.
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

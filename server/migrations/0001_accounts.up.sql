@@ -93,3 +93,25 @@ CREATE TABLE salary_payouts (
     CHECK ((voided_at IS NULL) = (void_reason IS NULL))
 );
 CREATE INDEX salary_payouts_month_index ON salary_payouts (course_id, membership_id, month) INCLUDE (amount_minor, voided_at);
+
+-- The stored sum of a member's payouts that are not voided, over all months. Only add_payout_to_total
+-- writes it. A missing row means zero.
+CREATE TABLE teacher_payout_totals (
+    course_id     uuid NOT NULL,
+    membership_id uuid PRIMARY KEY,
+    paid_minor    bigint NOT NULL,
+    FOREIGN KEY (course_id, membership_id) REFERENCES memberships (course_id, id) ON DELETE CASCADE
+);
+
+-- A payout changes only by being voided, and is deleted only with its course.
+CREATE FUNCTION add_payout_to_total() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO teacher_payout_totals AS stored (course_id, membership_id, paid_minor)
+    VALUES (NEW.course_id, NEW.membership_id, CASE WHEN NEW.voided_at IS NULL THEN NEW.amount_minor ELSE -NEW.amount_minor END)
+    ON CONFLICT (membership_id) DO UPDATE SET paid_minor = stored.paid_minor + excluded.paid_minor;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER salary_payouts_total_inserted AFTER INSERT ON salary_payouts
+    FOR EACH ROW WHEN (NEW.voided_at IS NULL) EXECUTE FUNCTION add_payout_to_total();
+CREATE TRIGGER salary_payouts_total_voided AFTER UPDATE ON salary_payouts
+    FOR EACH ROW WHEN (OLD.voided_at IS NULL AND NEW.voided_at IS NOT NULL) EXECUTE FUNCTION add_payout_to_total();

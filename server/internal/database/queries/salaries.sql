@@ -9,14 +9,14 @@ SELECT memberships.id, memberships.display_name, memberships.role, memberships.a
            SELECT lessons.lesson_count FROM teacher_month_lessons lessons
            WHERE lessons.course_id = @course_id AND lessons.membership_id = memberships.id AND lessons.month = @month
        ), 0)::integer AS lesson_count,
-       coalesce(payouts.month_minor, 0)::bigint AS paid_minor,
-       coalesce(payouts.total_minor, 0)::bigint AS total_paid_minor
+       (
+           SELECT coalesce(sum(payouts.amount_minor), 0) FROM salary_payouts payouts
+           WHERE payouts.course_id = @course_id AND payouts.membership_id = memberships.id AND payouts.month = @month
+             AND payouts.voided_at IS NULL
+       )::bigint AS paid_minor,
+       coalesce(teacher_payout_totals.paid_minor, 0)::bigint AS total_paid_minor
 FROM memberships
-CROSS JOIN LATERAL (
-    SELECT sum(amount_minor) AS total_minor, sum(amount_minor) FILTER (WHERE salary_payouts.month = @month) AS month_minor
-    FROM salary_payouts
-    WHERE salary_payouts.course_id = @course_id AND salary_payouts.membership_id = memberships.id AND voided_at IS NULL
-) payouts
+LEFT JOIN teacher_payout_totals ON teacher_payout_totals.membership_id = memberships.id
 WHERE memberships.course_id = @course_id
 ORDER BY memberships.display_name COLLATE "und-x-icu", memberships.sequence_number;
 
