@@ -28,6 +28,8 @@ function createProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed of a machine that has two.
+  maxWorkers: '100%',
   projects: [createProject('ios'), createProject('android')],
   // The first render in a file loads the router and the design system.
   testTimeout: 60_000,

@@ -35,6 +35,15 @@ func Drop(ctx context.Context, databaseURL string) error {
 	return runMaintenanceStatement(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
+// Copy replaces the database at databaseURL with a copy of sourceName, to which nothing is connected.
+func Copy(ctx context.Context, sourceName, databaseURL string) error {
+	if err := Drop(ctx, databaseURL); err != nil {
+		return err
+	}
+	// FILE_COPY ends with a checkpoint, so no dirty page is left to disturb what follows.
+	return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s STRATEGY FILE_COPY TEMPLATE "+pgx.Identifier{sourceName}.Sanitize())
+}
+
 // DeleteAllRecords empties db. Every other table cascades from these.
 func DeleteAllRecords(ctx context.Context, db *database.DB) error {
 	_, err := db.Pool.Exec(ctx, "DELETE FROM courses; DELETE FROM users; DELETE FROM code_failures")

@@ -89,7 +89,9 @@ func (d Date) Format(layout string) string { return d.midnightUTC.Format(layout)
 func (d Date) String() string { return d.Format(time.DateOnly) }
 
 // MarshalText implements encoding.TextMarshaler.
-func (d Date) MarshalText() ([]byte, error) { return []byte(d.String()), nil }
+func (d Date) MarshalText() ([]byte, error) {
+	return d.midnightUTC.AppendFormat(nil, time.DateOnly), nil
+}
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (d *Date) UnmarshalText(text []byte) error { return d.Bind(string(text)) }

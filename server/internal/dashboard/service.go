@@ -43,6 +43,9 @@ func (s *Service) GetDashboard(ctx context.Context) (dashboard api.Dashboard, er
 	courseID, today := admin.Course.ID, admin.Course.DateOf(now)
 
 	err = s.db.RunInSnapshot(ctx, func(queries *store.Queries) error {
+		if err := queries.ReuseQueryPlans(ctx); err != nil {
+			return err
+		}
 		setup, err := queries.GetCourseSetup(ctx, courseID)
 		if err != nil {
 			return err

@@ -70,6 +70,26 @@ func (c *contract) isMiscasedProperty(key string) bool {
 
 func foldCase(text string) string { return strings.ToLower(strings.ToUpper(text)) }
 
+// splitByFirstSegment returns, for each first path segment, the document with only those paths.
+func (c *contract) splitByFirstSegment() map[string]*openapi3.T {
+	documents := map[string]*openapi3.T{}
+	for path, pathItem := range c.document.Paths.Map() {
+		segment := getFirstSegment(path)
+		if documents[segment] == nil {
+			documents[segment] = &openapi3.T{
+				OpenAPI: c.document.OpenAPI, Components: c.document.Components, Security: c.document.Security, Paths: openapi3.NewPaths(),
+			}
+		}
+		documents[segment].Paths.Set(path, pathItem)
+	}
+	return documents
+}
+
+func getFirstSegment(path string) string {
+	segment, _, _ := strings.Cut(strings.TrimPrefix(path, "/"), "/")
+	return segment
+}
+
 func (c *contract) isPublic(request *http.Request) bool {
 	return c.publicRoutes[request.Method+" "+request.URL.EscapedPath()]
 }

@@ -21,8 +21,27 @@ const maxFieldErrorCount = 50
 
 // validateAgainstContract enforces the contract's required fields, ranges and lengths. An upload
 // is checked by its service, which reads the file once.
+//
+// A validator tries its routes one by one, so each first path segment has a validator of its own.
 func (s *Server) validateAgainstContract(contract *contract, next http.Handler) http.Handler {
-	return middleware.OapiRequestValidatorWithOptions(contract.document, &middleware.Options{
+	validators := map[string]http.Handler{}
+	for segment, document := range contract.splitByFirstSegment() {
+		validators[segment] = s.newValidator(contract, document, next)
+	}
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		validator, isKnown := validators[getFirstSegment(request.URL.Path)]
+		if !isKnown {
+			s.writeError(writer, request, newRouteNotFoundError())
+			return
+		}
+		validator.ServeHTTP(writer, request)
+	})
+}
+
+func newRouteNotFoundError() error { return problem.NotFound("page").WithCode("route_not_found") }
+
+func (s *Server) newValidator(contract *contract, document *openapi3.T, next http.Handler) http.Handler {
+	return middleware.OapiRequestValidatorWithOptions(document, &middleware.Options{
 		Options: openapi3filter.Options{
 			MultiError:          true,
 			SkipSettingDefaults: true,
@@ -33,7 +52,7 @@ func (s *Server) validateAgainstContract(contract *contract, next http.Handler) 
 			_ context.Context, err error, writer http.ResponseWriter, request *http.Request, options middleware.ErrorHandlerOpts,
 		) {
 			if options.MatchedRoute == nil {
-				s.writeError(writer, request, problem.NotFound("page").WithCode("route_not_found"))
+				s.writeError(writer, request, newRouteNotFoundError())
 				return
 			}
 			s.writeError(writer, request, convertContractError(err))

@@ -32,6 +32,15 @@ func TestLivenessNeedsNoDatabase(t *testing.T) {
 	assert.Equal(t, http.StatusNoContent, server.Anonymous.Get("/health/live").Status)
 }
 
+func TestUnknownRouteIsProblemDocument(t *testing.T) {
+	t.Parallel()
+	course := apitest.CreateTestCourse(t)
+
+	for _, path := range []string{"/", "/unknown", "/course/unknown"} {
+		assert.Equal(t, "route_not_found", course.Admin.Get(path).RequireProblem(http.StatusNotFound).Code, path)
+	}
+}
+
 func TestInternalErrorHidesItsCause(t *testing.T) {
 	t.Parallel()
 	course := apitest.CreateTestCourse(t)

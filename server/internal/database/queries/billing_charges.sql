@@ -63,9 +63,16 @@ WHERE frozen_months.enrollment_id = ANY (ARRAY(
   ));
 
 -- name: RefreshCarriedCharges :exec
+-- The CASE spares students who have never frozen a month the call of the function.
 UPDATE charges SET carried_from_frozen = NOT carried_from_frozen
-WHERE course_id = @course_id AND student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
-  AND month < @current_month AND carried_from_frozen <> is_charge_carried(student_id, group_id, month, @current_month);
+WHERE charges.course_id = @course_id AND charges.student_id = ANY (@student_ids::uuid[]) AND paid_minor < amount_minor
+  AND charges.month < @current_month AND carried_from_frozen <> CASE
+      WHEN EXISTS (
+          SELECT FROM enrollments JOIN frozen_months ON frozen_months.enrollment_id = enrollments.id
+          WHERE enrollments.student_id = charges.student_id
+      ) THEN is_charge_carried(charges.student_id, charges.group_id, charges.month, @current_month)
+      ELSE false
+  END;
 
 -- name: ListAllocationsOfCharges :many
 SELECT * FROM allocations WHERE course_id = @course_id AND charge_id = ANY (@charge_ids::uuid[]) ORDER BY id DESC;
