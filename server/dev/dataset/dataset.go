@@ -91,8 +91,12 @@ func Build(ctx context.Context, db *database.DB, size Size, seed uint64, now tim
 	if err := g.makeCorrections(ctx, billing.NewService(db, clock)); err != nil {
 		return Course{}, fmt.Errorf("make corrections: %w", err)
 	}
-	if _, err := db.Pool.Exec(ctx, "VACUUM (ANALYZE)"); err != nil {
-		return Course{}, fmt.Errorf("vacuum: %w", err)
+	// The load updates each trigger-kept total many times in one transaction, which leaves those
+	// tables far larger than years of use would.
+	for _, statement := range []string{"VACUUM FULL teacher_month_lessons, teacher_payout_totals", "VACUUM (ANALYZE)"} {
+		if _, err := db.Pool.Exec(ctx, statement); err != nil {
+			return Course{}, fmt.Errorf("%s: %w", statement, err)
+		}
 	}
 	violations, err := billing.VerifyLedger(ctx, db)
 	if len(violations) > 0 {
