@@ -70,8 +70,9 @@ export function CardList<Item>({
             isLast && 'rounded-b-card',
           )}
         >
+          {/* At the top, because FlashList may overlap a cell's last pixel with the next cell. */}
+          {isCarded && !isFirst && <Divider />}
           {renderItem(item, index)}
-          {isCarded && !isLast && <Divider />}
         </View>
       </View>
     );
