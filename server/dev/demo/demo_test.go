@@ -2,6 +2,7 @@ package demo_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -12,6 +13,7 @@ import (
 )
 
 func TestDemoCourseKeepsLedgerInvariants(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	require.NoError(t, demo.Seed(t.Context(), server.DB, apitest.StartTime))
 
@@ -19,4 +21,12 @@ func TestDemoCourseKeepsLedgerInvariants(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Empty(t, violations)
+}
+
+func TestDemoCourseSeedsDuringLessonOfTestTeacher(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	mondayDuringLesson := time.Date(2027, time.March, 1, 10, 30, 0, 0, time.UTC)
+
+	assert.NoError(t, demo.Seed(t.Context(), server.DB, mondayDuringLesson))
 }

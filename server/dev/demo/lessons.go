@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"hash/crc32"
 	"net/http"
+	"slices"
 	"time"
 
 	"classtally/server/api"
@@ -109,8 +110,9 @@ func (s *seeder) holdExam(groupName string, input api.ExamInput) {
 // one of the test student's.
 func (s *seeder) changeUpcomingLessons() {
 	start := s.now.UTC().Add(20 * time.Minute).Truncate(5 * time.Minute)
+	date := calendar.DateOf(start, time.UTC)
 	call[any](s, http.MethodPost, "/lessons", api.LessonInput{
-		GroupID: s.groupIDs["IELTS Express"], Date: calendar.DateOf(start, time.UTC), StartTime: start.Format("15:04"),
+		GroupID: s.groupIDs[findFreeGroupName(date)], Date: date, StartTime: start.Format("15:04"),
 		DurationMinutes: 90, AllowsDoubleBooking: new(true),
 	})
 	lessons := s.listLessons(s.today.AddDays(1), s.today.AddDays(14), "groupId="+s.groupIDs["IELTS Morning"].String())
@@ -119,4 +121,13 @@ func (s *seeder) changeUpcomingLessons() {
 	}
 	call[any](s, http.MethodPost, fmt.Sprintf("/lessons/%s/cancel", lessons[1].ID), nil)
 	call[any](s, http.MethodPost, fmt.Sprintf("/lessons/%s/move", lessons[2].ID), api.LessonMoveInput{Date: lessons[2].Date, StartTime: "12:00"})
+}
+
+// findFreeGroupName returns a group that the test teacher teaches alone and that has no lesson on
+// date, since a group's lessons may not overlap.
+func findFreeGroupName(date calendar.Date) string {
+	index := slices.IndexFunc(groupPlans, func(plan groupPlan) bool {
+		return plan.shares[0] == sharePlan{teacherAccount.Name, 100} && !slices.Contains(plan.weekdays, date.Weekday())
+	})
+	return groupPlans[index].name
 }
